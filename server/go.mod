@@ -1,0 +1,3 @@
+module rimwise/server
+
+go 1.26.8
