@@ -1,0 +1,57 @@
+package catalog
+
+import (
+	"fmt"
+	"html"
+	"regexp"
+	"strings"
+
+	"github.com/microcosm-cc/bluemonday"
+	"github.com/yuin/goldmark"
+	"github.com/yuin/goldmark/extension"
+	goldmarkhtml "github.com/yuin/goldmark/renderer/html"
+)
+
+var (
+	// Raw HTML passes through goldmark because articlePolicy sanitises the output.
+	markdownConverter = goldmark.New(
+		goldmark.WithExtensions(
+			extension.NewTable(extension.WithTableCellAlignMethod(extension.TableCellAlignAttribute)),
+			extension.Strikethrough,
+			extension.Linkify,
+		),
+		goldmark.WithRendererOptions(goldmarkhtml.WithUnsafe()),
+	)
+	articlePolicy = newArticlePolicy()
+
+	linkPattern = regexp.MustCompile(`^(?i:https?://|mailto:|tel:)`)
+)
+
+func newArticlePolicy() *bluemonday.Policy {
+	policy := bluemonday.NewPolicy()
+	policy.AllowElements(
+		"h1", "h2", "h3", "h4", "h5", "h6", "p", "br", "hr", "blockquote", "pre", "code", "strong", "em", "b", "i",
+		"del", "sub", "sup", "ul", "ol", "li", "table", "thead", "tbody", "tr", "th", "td",
+	)
+	policy.AllowAttrs("start").Matching(bluemonday.Integer).OnElements("ol")
+	policy.AllowAttrs("align").Matching(bluemonday.CellAlign).OnElements("th", "td")
+	policy.AllowAttrs("href").Matching(linkPattern).OnElements("a")
+	policy.AllowAttrs("src").Matching(imageURLPattern).OnElements("img")
+	policy.AllowAttrs("alt").OnElements("img")
+	policy.AllowURLSchemes("http", "https", "mailto", "tel")
+	policy.AllowRelativeURLs(true)
+	return policy
+}
+
+// RenderArticleBody returns the sanitised HTML of bodyMarkdown, followed by an iframe when videoURL is an https URL.
+func RenderArticleBody(bodyMarkdown, videoURL string) (string, error) {
+	var unsafeHTML strings.Builder
+	if err := markdownConverter.Convert([]byte(bodyMarkdown), &unsafeHTML); err != nil {
+		return "", fmt.Errorf("convert Markdown: %w", err)
+	}
+	body := strings.TrimSpace(articlePolicy.Sanitize(unsafeHTML.String()))
+	if isHTTPSURL(videoURL) {
+		body += `<iframe src="` + html.EscapeString(videoURL) + `"></iframe>`
+	}
+	return body, nil
+}

@@ -1,0 +1,53 @@
+package catalog
+
+import (
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"golang.org/x/text/unicode/norm"
+)
+
+// normalizeLine normalises a single-line value: it collapses whitespace and replaces the typographic hyphens that word
+// processors insert, so that they compare equal to "-".
+func normalizeLine(text string) string {
+	if isNormalizedASCII(text) {
+		return text
+	}
+	return hyphenReplacer.Replace(strings.Join(strings.Fields(normalizeMultiline(text)), " "))
+}
+
+var (
+	hyphenReplacer  = strings.NewReplacer("\u2010", "-", "\u2011", "-", "\u2212", "-")
+	newlineReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+)
+
+// normalizeMultiline trims text, converts its line breaks to "\n" and removes invisible characters. Invalid UTF-8
+// becomes U+FFFD, which validation rejects.
+func normalizeMultiline(text string) string {
+	if isNormalizedASCII(text) {
+		return text
+	}
+	visibleText := strings.Map(func(character rune) rune {
+		isControl := unicode.IsControl(character) && !unicode.IsSpace(character)
+		if isControl || character == '\u200b' || character == '\ufeff' || character == '\u00ad' {
+			return -1
+		}
+		return character
+	}, newlineReplacer.Replace(text))
+	return norm.NFC.String(strings.TrimSpace(visibleText))
+}
+
+// isNormalizedASCII reports whether text is printable ASCII with single inner spaces. It is the allocation-free path
+// that nearly every value of a bulk import takes.
+func isNormalizedASCII(text string) bool {
+	previous := byte(' ')
+	for index := range len(text) {
+		current := text[index]
+		if current < ' ' || current >= utf8.RuneSelf-1 || (current == ' ' && previous == ' ') {
+			return false
+		}
+		previous = current
+	}
+	return previous != ' ' || text == ""
+}

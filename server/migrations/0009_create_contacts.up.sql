@@ -1,0 +1,8 @@
+CREATE TABLE contacts (
+  id VARCHAR(64) COLLATE utf8mb4_bin NOT NULL PRIMARY KEY,
+  name VARCHAR(100) NOT NULL,
+  region VARCHAR(100) NOT NULL,
+  email VARCHAR(254) NOT NULL,
+  phone VARCHAR(40) NOT NULL,
+  version BIGINT NOT NULL
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_ci;

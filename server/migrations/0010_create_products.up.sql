@@ -1,0 +1,25 @@
+-- part_number_key is the normalised part number. It is NULL only inside a transaction that renames the product.
+CREATE TABLE products (
+  id VARCHAR(64) COLLATE utf8mb4_bin NOT NULL PRIMARY KEY,
+  part_number VARCHAR(64) NOT NULL,
+  part_number_key VARCHAR(64) COLLATE utf8mb4_bin NULL,
+  line VARCHAR(16) NOT NULL,
+  category VARCHAR(16) NOT NULL,
+  name VARCHAR(200) NOT NULL,
+  description TEXT NOT NULL,
+  material VARCHAR(16) NOT NULL,
+  weight_grams DOUBLE NULL,
+  nominal_unit VARCHAR(2) NOT NULL,
+  box_qty INT NOT NULL,
+  rim_types SET('steel', 'alloy', 'any') NOT NULL,
+  clip_style_code VARCHAR(16) COLLATE utf8mb4_bin NULL,
+  series VARCHAR(200) NOT NULL,
+  image_url VARCHAR(1000) NOT NULL,
+  active BOOLEAN NOT NULL,
+  updated_at DATETIME NOT NULL,
+  version BIGINT NOT NULL,
+  UNIQUE KEY products_part_number (part_number_key),
+  KEY products_fitment (clip_style_code, category, active, rim_types),
+  KEY products_version (version),
+  CONSTRAINT products_clip_style FOREIGN KEY (clip_style_code) REFERENCES clip_styles (code)
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_ci;
