@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createThemedStyles, radius, spacing } from '../../theme';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+export interface DialogText {
+  title: string;
+  message?: string;
+  icon?: IconName;
+}
+
+interface DialogProps extends DialogText {
+  isVisible: boolean;
+  onClose: () => void;
+  /** The fields and buttons under the message. */
+  children: ReactNode;
+}
+
+/** A tap outside does not close a dialog, so a stray glove answers nothing. */
+export function Dialog({
+  isVisible,
+  title,
+  message,
+  icon,
+  onClose,
+  children,
+}: DialogProps) {
+  const styles = useStyles();
+  return (
+    <Overlay
+      isVisible={isVisible}
+      placement="center"
+      onClose={onClose}
+      closesOnScrimPress={false}
+    >
+      <View style={styles.dialog}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.text}>
+            {icon && <IconCircle name={icon} size={56} />}
+            <Text role="heading" variant="heading" isCentered>
+              {title}
+            </Text>
+            {message ? (
+              <Text color="textMuted" isCentered>
+                {message}
+              </Text>
+            ) : null}
+          </View>
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  dialog: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    marginBottom: spacing.lg,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.overlay,
+  },
+  content: { padding: spacing.xl, gap: spacing.lg },
+  text: { alignItems: 'center', gap: spacing.sm },
+}));

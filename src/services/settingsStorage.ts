@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { parseSettings, type Settings } from '../domain/settings';
+
+export const settingsStorageKey = 'rimwise.settings';
+
+export async function loadSettings(): Promise<Settings> {
+  // Unreadable settings must not lock the user out of the order pad.
+  const json = await AsyncStorage.getItem(settingsStorageKey).catch(() => null);
+  return parseSettings(json);
+}
+
+export function saveSettings(settings: Settings): Promise<void> {
+  return AsyncStorage.setItem(settingsStorageKey, JSON.stringify(settings));
+}

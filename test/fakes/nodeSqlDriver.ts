@@ -1,0 +1,39 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+import type { SqlDriver, SqlValue } from '../../src/database/sqlDriver';
+
+/** Real SQLite for Node, with its files in `directory`. */
+export function createNodeSqlDriver(
+  directory = mkdtempSync(
+    path.join(process.env.RIMWISE_TEST_DIRECTORY ?? tmpdir(), 'sqlite-'),
+  ),
+): SqlDriver {
+  return {
+    async open(fileName) {
+      const database = new Sqlite(path.join(directory, fileName));
+      return {
+        async exec(sql) {
+          database.exec(sql);
+        },
+        async run(sql, parameters = []) {
+          database.prepare(sql).run(parameters);
+        },
+        async getAll<Row>(sql: string, parameters: SqlValue[] = []) {
+          return database.prepare<[SqlValue[]], Row>(sql).all(parameters);
+        },
+        async close() {
+          database.close();
+        },
+      };
+    },
+    async delete(fileName) {
+      for (const suffix of ['', '-wal', '-shm']) {
+        rmSync(path.join(directory, fileName + suffix), { force: true });
+      }
+    },
+  };
+}
