@@ -52,7 +52,7 @@ type Store interface {
 	// IncrementAttempts returns the attempt count of keyHash, including this attempt. The count
 	// restarts once window has passed since the first attempt.
 	IncrementAttempts(ctx context.Context, keyHash []byte, now time.Time, window time.Duration) (int, error)
-	DeleteAttempts(ctx context.Context, keyHash []byte) error
+	ResetAttempts(ctx context.Context, keyHash []byte) error
 }
 
 // Queue schedules Service.SendInvitation and Service.SendPasswordReset.

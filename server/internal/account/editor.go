@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"net/mail"
+	"slices"
 	"strings"
 	"time"
 )
@@ -59,6 +60,13 @@ type Editor struct {
 // IsInvitationExpired reports whether the latest invitation can no longer be accepted at now.
 func (e Editor) IsInvitationExpired(now time.Time) bool {
 	return e.Status == StatusInvited && (e.DeliveryAt == nil || now.After(e.DeliveryAt.Add(invitationLifetime)))
+}
+
+// IsLastActive reports whether e is the only active one among editors.
+func (e Editor) IsLastActive(editors []Editor) bool {
+	return e.Status == StatusActive && !slices.ContainsFunc(editors, func(other Editor) bool {
+		return other.ID != e.ID && other.Status == StatusActive
+	})
 }
 
 // normalizeEmail returns the stored form of email: a trimmed, lower-case, bare address.

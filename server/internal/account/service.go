@@ -14,7 +14,7 @@ type Config struct {
 	Queue         Queue
 	Mailer        Mailer
 	SessionSecret []byte
-	// PublicURL is the base of emailed links. With https, session cookies are Secure.
+	// PublicURL is the base of emailed links.
 	PublicURL string
 	// PasswordCost defaults to DefaultPasswordCost.
 	PasswordCost int

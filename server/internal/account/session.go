@@ -5,20 +5,15 @@ import (
 	"crypto/rand"
 	"errors"
 	"fmt"
-	"net/http"
-	"strings"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 )
 
-// SessionCookieName names the cookie that holds the session's JWT.
-const SessionCookieName = "rimwise_session"
+// SessionLifetime is how long a sign-in lasts.
+const SessionLifetime = 7 * 24 * time.Hour
 
-const (
-	sessionLifetime = 7 * 24 * time.Hour
-	sessionAudience = "rimwise-console"
-)
+const sessionAudience = "rimwise-console"
 
 // SignIn returns the JWT of a new session. An unknown email, a wrong password and an editor who
 // is not active all give ErrInvalidCredentials.
@@ -69,23 +64,6 @@ func (s *Service) ChangePassword(ctx context.Context, editor Editor, currentPass
 	return s.createSession(ctx, editor, passwordHash)
 }
 
-// NewSessionCookie returns the cookie for sessionToken. An empty sessionToken deletes the cookie.
-func (s *Service) NewSessionCookie(sessionToken string) *http.Cookie {
-	maxAge := int(sessionLifetime.Seconds())
-	if sessionToken == "" {
-		maxAge = -1
-	}
-	return &http.Cookie{
-		Name:     SessionCookieName,
-		Value:    sessionToken,
-		Path:     "/console",
-		MaxAge:   maxAge,
-		HttpOnly: true,
-		Secure:   strings.HasPrefix(strings.ToLower(s.config.PublicURL), "https:"),
-		SameSite: http.SameSiteLaxMode,
-	}
-}
-
 func (s *Service) verifyCredentials(ctx context.Context, email, password string) (Credentials, error) {
 	if err := s.recordAttempt(ctx, passwordAttemptLimit, email); err != nil {
 		return Credentials{}, err
@@ -102,11 +80,11 @@ func (s *Service) verifyCredentials(ctx context.Context, email, password string)
 
 // createSession signs editor in, unless passwordHash was replaced after the caller verified it.
 func (s *Service) createSession(ctx context.Context, editor Editor, passwordHash string) (string, error) {
-	if err := s.store.DeleteAttempts(ctx, passwordAttemptLimit.hashKey(editor.Email)); err != nil {
+	if err := s.store.ResetAttempts(ctx, passwordAttemptLimit.hashKey(editor.Email)); err != nil {
 		return "", err
 	}
 	sessionID := rand.Text()
-	session := s.newGrant(editor.ID, sessionID, sessionLifetime)
+	session := s.newGrant(editor.ID, sessionID, SessionLifetime)
 	if err := s.store.InsertSession(ctx, session, passwordHash); err != nil {
 		return "", err
 	}

@@ -7,6 +7,8 @@ import (
 	"log/slog"
 	"net/url"
 
+	"rimwise/server/internal/account"
+	"rimwise/server/internal/images"
 	"rimwise/server/internal/mysql"
 )
 
@@ -15,8 +17,10 @@ const BasePath = "/console"
 
 // Dependencies are the services and settings that the console uses.
 type Dependencies struct {
-	Catalog *mysql.CatalogStore
-	Logger  *slog.Logger
+	Catalog  *mysql.CatalogStore
+	Accounts *account.Service
+	Images   *images.Service
+	Logger   *slog.Logger
 	// PublicURL is the server's external address. Cookies are Secure when its scheme is https.
 	PublicURL *url.URL
 }

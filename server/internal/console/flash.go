@@ -12,7 +12,7 @@ const (
 
 // redirectWithFlash redirects to path, relative to BasePath, and shows message once on the next page.
 func (c *Console) redirectWithFlash(w http.ResponseWriter, r *http.Request, path, message string) {
-	c.setFlashCookie(w, base64.RawURLEncoding.EncodeToString([]byte(message)), flashMaxAgeSeconds)
+	c.setCookie(w, flashCookieName, base64.RawURLEncoding.EncodeToString([]byte(message)), flashMaxAgeSeconds)
 	redirect(w, r, path)
 }
 
@@ -22,7 +22,7 @@ func (c *Console) consumeFlash(w http.ResponseWriter, r *http.Request) string {
 	if err != nil {
 		return ""
 	}
-	c.setFlashCookie(w, "", -1)
+	c.setCookie(w, flashCookieName, "", -1)
 	message, err := base64.RawURLEncoding.DecodeString(cookie.Value)
 	if err != nil {
 		return ""
@@ -30,9 +30,10 @@ func (c *Console) consumeFlash(w http.ResponseWriter, r *http.Request) string {
 	return string(message)
 }
 
-func (c *Console) setFlashCookie(w http.ResponseWriter, value string, maxAgeSeconds int) {
+// setCookie sets a cookie that only the console receives. A negative maxAgeSeconds deletes it.
+func (c *Console) setCookie(w http.ResponseWriter, name, value string, maxAgeSeconds int) {
 	http.SetCookie(w, &http.Cookie{
-		Name:     flashCookieName,
+		Name:     name,
 		Value:    value,
 		Path:     BasePath,
 		MaxAge:   maxAgeSeconds,

@@ -14,11 +14,19 @@ import (
 	"github.com/PuerkitoBio/goquery"
 	"github.com/go-chi/chi/v5"
 	"github.com/google/go-cmp/cmp"
+	"github.com/jmoiron/sqlx"
+
+	"rimwise/server/internal/account/accounttest"
+	"rimwise/server/internal/images/imagestest"
+	"rimwise/server/internal/mysql"
+	"rimwise/server/internal/mysql/mysqltest"
 )
 
 // testServer is a console on a loopback port.
 type testServer struct {
 	*Console
+	db      *sqlx.DB
+	outbox  *accounttest.Outbox
 	t       *testing.T
 	baseURL string
 }
@@ -45,7 +53,12 @@ func startServer(t *testing.T, configure ...func(*Dependencies)) *testServer {
 	t.Helper()
 	router := chi.NewRouter()
 	server := httptest.NewUnstartedServer(router)
+	db := mysqltest.OpenDatabase(t)
+	accounts, outbox := accounttest.NewService(db)
 	dependencies := Dependencies{
+		Catalog:   mysql.NewCatalogStore(db),
+		Accounts:  accounts,
+		Images:    imagestest.NewService(),
 		Logger:    slog.New(slog.NewTextHandler(t.Output(), nil)),
 		PublicURL: &url.URL{Scheme: "http", Host: server.Listener.Addr().String()},
 	}
@@ -57,7 +70,7 @@ func startServer(t *testing.T, configure ...func(*Dependencies)) *testServer {
 	router.Mount(BasePath, console.Handler())
 	server.Start()
 	t.Cleanup(server.Close)
-	return &testServer{Console: console, t: t, baseURL: server.URL + BasePath}
+	return &testServer{Console: console, t: t, db: db, outbox: outbox, baseURL: server.URL + BasePath}
 }
 
 // newClient returns an anonymous client.

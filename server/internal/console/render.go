@@ -4,6 +4,8 @@ import (
 	"bytes"
 	"net/http"
 	"strings"
+
+	"rimwise/server/internal/account"
 )
 
 // layoutData is the root value of a page. The page's own blocks receive Page.
@@ -11,7 +13,7 @@ type layoutData struct {
 	// Section is the first path segment after BasePath. It selects the current sidebar link.
 	Section string
 	// Editor is the signed-in editor, or nil.
-	Editor any
+	Editor *account.Editor
 	Flash  string
 	Page   any
 }
@@ -20,6 +22,9 @@ type layoutData struct {
 func (c *Console) render(w http.ResponseWriter, r *http.Request, status int, pageName string, data any) {
 	section, _, _ := strings.Cut(strings.TrimPrefix(strings.TrimPrefix(r.URL.Path, BasePath), "/"), "/")
 	layout := layoutData{Section: section, Flash: c.consumeFlash(w, r), Page: data}
+	if editor := account.EditorFromContext(r.Context()); editor.ID != 0 {
+		layout.Editor = &editor
+	}
 
 	var body bytes.Buffer
 	if err := c.pages[pageName].Execute(&body, layout); err != nil {

@@ -19,8 +19,11 @@ func (c *Console) Handler() chi.Router {
 	router := chi.NewRouter()
 	router.Use(setSecurityHeaders, crossOriginProtection.Handler)
 	router.Get("/static/{digest}/*", c.serveAsset)
+	c.mountPublicAccountRoutes(router)
 
 	router.Group(func(protected chi.Router) {
+		protected.Use(c.requireEditor)
+		c.mountAccountRoutes(protected)
 		protected.NotFound(c.renderNotFound)
 		protected.MethodNotAllowed(c.renderNotFound)
 	})

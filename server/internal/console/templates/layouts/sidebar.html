@@ -23,7 +23,7 @@
   </nav>
   {{with .Editor}}
   <form class="sidebar-account" method="post" action="/console/sign-out">
-    <p><strong>{{.Name}}</strong><span>{{.Email}}</span></p>
+    <p><span>Signed in as</span><strong title="{{.Email}}">{{.Email}}</strong></p>
     <button class="button button-quiet button-icon" title="Sign out" aria-label="Sign out">{{template "icon" "sign-out"}}</button>
   </form>
   {{end}}
