@@ -1,0 +1,127 @@
+package account_test
+
+import (
+	"errors"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/jmoiron/sqlx"
+
+	"rimwise/server/internal/account"
+	"rimwise/server/internal/account/accounttest"
+	"rimwise/server/internal/mysql/mysqltest"
+)
+
+const (
+	editorEmail  = "editor@example.com"
+	invitedEmail = "invited@example.com"
+	unknownEmail = "unknown@example.com"
+	newPassword  = "a different long password"
+)
+
+var errOutage = errors.New("connection refused")
+
+// fixture is a service with one active editor and a clock that the test sets.
+type fixture struct {
+	*account.Service
+	t      *testing.T
+	db     *sqlx.DB
+	outbox *accounttest.Outbox
+	editor account.Editor
+	now    time.Time
+}
+
+func newFixture(t *testing.T) *fixture {
+	t.Helper()
+	t.Parallel()
+	f := &fixture{t: t, db: mysqltest.OpenDatabase(t), now: time.Now().Truncate(time.Second)}
+	f.Service, f.outbox = accounttest.NewService(f.db, func(config *account.Config) {
+		config.Now = func() time.Time { return f.now }
+	})
+	f.editor = accounttest.CreateEditor(t, f.db, editorEmail)
+	return f
+}
+
+func (f *fixture) signIn(email string) (sessionToken string) {
+	f.t.Helper()
+	sessionToken, err := f.SignIn(f.t.Context(), email, accounttest.Password)
+	requireError(f.t, err, nil)
+	return sessionToken
+}
+
+func (f *fixture) inviteEditor() (token string) {
+	f.t.Helper()
+	requireError(f.t, f.InviteEditor(f.t.Context(), invitedEmail), nil)
+	return f.outbox.GetLatestToken(f.t)
+}
+
+func (f *fixture) requestReset() (token string) {
+	f.t.Helper()
+	requireError(f.t, f.RequestPasswordReset(f.t.Context(), editorEmail), nil)
+	return f.outbox.GetLatestToken(f.t)
+}
+
+func (f *fixture) findEditor(email string) account.Editor {
+	f.t.Helper()
+	editors, err := f.ListEditors(f.t.Context())
+	requireError(f.t, err, nil)
+	for _, editor := range editors {
+		if editor.Email == email {
+			return editor
+		}
+	}
+	f.t.Fatalf("no editor has email %s", email)
+	return account.Editor{}
+}
+
+func (f *fixture) requireSignInError(email, password string, expected error) {
+	f.t.Helper()
+	_, actual := f.SignIn(f.t.Context(), email, password)
+	requireError(f.t, actual, expected)
+}
+
+// requireSessionError authenticates on a second service, which stands for another server instance.
+func (f *fixture) requireSessionError(sessionToken string, expected error) {
+	f.t.Helper()
+	otherInstance, _ := accounttest.NewService(f.db, func(config *account.Config) {
+		config.Now = func() time.Time { return f.now }
+	})
+	_, actual := otherInstance.Authenticate(f.t.Context(), sessionToken)
+	requireError(f.t, actual, expected)
+}
+
+func (f *fixture) requireRedeemError(token string, expected error) {
+	f.t.Helper()
+	_, actual := f.RedeemToken(f.t.Context(), token, newPassword)
+	requireError(f.t, actual, expected)
+}
+
+// countConcurrentResults runs callCount calls at once and counts them by returned error.
+func countConcurrentResults(callCount int, call func(index int) error) map[error]int {
+	errs := make([]error, callCount)
+	var group sync.WaitGroup
+	for index := range errs {
+		group.Go(func() { errs[index] = call(index) })
+	}
+	group.Wait()
+	counts := map[error]int{}
+	for _, err := range errs {
+		counts[err]++
+	}
+	return counts
+}
+
+func requireError(t *testing.T, actual, expected error) {
+	t.Helper()
+	if !errors.Is(actual, expected) {
+		t.Fatalf("actual error %v, expected %v", actual, expected)
+	}
+}
+
+func assertEqual[T comparable](t *testing.T, actual, expected T) {
+	t.Helper()
+	if actual != expected {
+		t.Errorf("actual %v, expected %v", actual, expected)
+	}
+}
