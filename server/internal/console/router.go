@@ -6,9 +6,9 @@ import (
 	"github.com/go-chi/chi/v5"
 )
 
-// img-src admits https because a catalog image can be an external URL, and blob for the preview of a selected file.
+// img-src admits https because a catalog image can be an external URL.
 const contentSecurityPolicy = "default-src 'none'; script-src 'self'; style-src 'self'; font-src 'self'; " +
-	"img-src 'self' https: blob:; connect-src 'self'; form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
+	"img-src 'self' https:; connect-src 'self'; form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
 
 // Handler returns the console's router, to be mounted on a chi router at BasePath.
 // No GET route may change state: cross-origin protection covers only the other methods.
@@ -24,6 +24,7 @@ func (c *Console) Handler() chi.Router {
 	router.Group(func(protected chi.Router) {
 		protected.Use(c.requireEditor)
 		c.mountAccountRoutes(protected)
+		c.mountCatalogRoutes(protected)
 		protected.NotFound(c.renderNotFound)
 		protected.MethodNotAllowed(c.renderNotFound)
 	})

@@ -11,6 +11,8 @@ import (
 
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
+
+	"rimwise/server/internal/images"
 )
 
 //go:embed templates
@@ -44,11 +46,13 @@ func parsePages(funcs template.FuncMap) (map[string]*template.Template, error) {
 
 func newTemplateFuncs(assetDigest string) template.FuncMap {
 	return template.FuncMap{
-		"listAssetURLs": func(pattern string) ([]string, error) { return listAssetURLs(assetDigest, pattern) },
-		"dict":          buildDict,
-		"formatNumber":  formatNumber,
-		"formatCount":   formatCount,
-		"formatRFC3339": func(instant time.Time) string { return instant.UTC().Format(time.RFC3339) },
+		"listAssetURLs":    func(pattern string) ([]string, error) { return listAssetURLs(assetDigest, pattern) },
+		"dict":             buildDict,
+		"formatNumber":     formatNumber,
+		"getRimTypeLabel":  getRimTypeLabel,
+		"getMaxImageBytes": func() int { return images.MaxUploadBytes },
+		"formatCount":      formatCount,
+		"formatRFC3339":    func(instant time.Time) string { return instant.UTC().Format(time.RFC3339) },
 	}
 }
 

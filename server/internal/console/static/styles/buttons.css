@@ -64,3 +64,15 @@
   opacity: 0.5;
   pointer-events: none;
 }
+
+.button[aria-busy='true'],
+form[aria-busy='true'] .button-primary {
+  animation: pulse 700ms infinite alternate;
+  cursor: progress;
+}
+
+@keyframes pulse {
+  to {
+    opacity: 0.55;
+  }
+}

@@ -20,6 +20,12 @@
   padding: 20px;
 }
 
+.card-footer {
+  padding: 12px 20px;
+  border-top: 1px solid var(--border);
+  font-size: 0.8125rem;
+}
+
 .stat {
   display: grid;
   gap: 2px;
@@ -49,6 +55,11 @@ a.stat:hover {
   font-size: 0.75rem;
   font-weight: 600;
   white-space: nowrap;
+}
+
+.badge-code {
+  --tone: var(--text);
+  --tone-subtle: var(--sidebar);
 }
 
 .notice {

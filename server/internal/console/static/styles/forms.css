@@ -106,7 +106,8 @@ input[type='file'] {
   font-size: 0.8125rem;
 }
 
-.field-messages:empty {
+.field-messages:empty,
+.field-error:empty {
   display: none;
 }
 
@@ -174,7 +175,20 @@ input[type='file'] {
   box-shadow: var(--shadow-raised);
 }
 
-.action-bar p {
+.action-bar-error {
+  flex: 1 1 240px;
+  padding-inline: 8px;
+  color: var(--primary-text);
+  font-weight: 500;
+  text-align: right;
+}
+
+.action-bar-error:empty,
+.action-bar-hint:has(+ :not(:empty)) {
+  display: none;
+}
+
+.action-bar-hint {
   margin-inline: auto 8px;
   color: var(--text-muted);
   font-size: 0.8125rem;

@@ -12,6 +12,10 @@
   padding: 32px 40px 48px;
 }
 
+.main-narrow {
+  max-width: 800px;
+}
+
 .shell .skip-link {
   position: fixed;
   z-index: 10;

@@ -74,6 +74,47 @@
   white-space: nowrap;
 }
 
+.cell-title {
+  width: 32%;
+}
+
+.cell-media {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+}
+
+.thumbnail {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  overflow: hidden;
+  border-radius: var(--radius-control);
+  background: var(--surface);
+  color: var(--text-muted);
+}
+
+.thumbnail img {
+  width: 40px;
+  height: 40px;
+  object-fit: contain;
+}
+
+.thumbnail .icon {
+  width: 26px;
+  height: 26px;
+  stroke-width: 1.3;
+}
+
+.clamp {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .cell-detail {
   display: block;
   color: var(--text-muted);

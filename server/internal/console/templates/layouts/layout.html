@@ -1,4 +1,5 @@
-{{/* The signed-in layout. A page defines "title" and "content", and optionally "breadcrumb", "subtitle" and "actions". */}}
+{{/* The signed-in layout. A page defines "title" and "content", and optionally "breadcrumb", "subtitle", "actions" and
+"pageWidth" (the class main-narrow). */}}
 {{define "layout"}}<!doctype html>
 <html lang="en">
 <head>{{template "head" .}}</head>
@@ -6,7 +7,7 @@
   {{template "iconSprite"}}
   <a class="skip-link button" href="#main">Skip to content</a>
   {{template "sidebar" .}}
-  <main id="main" class="main">
+  <main id="main" class="main {{block "pageWidth" .Page}}{{end}}">
     <header class="page-header">
       <div class="page-heading">
         {{block "breadcrumb" .Page}}{{end}}

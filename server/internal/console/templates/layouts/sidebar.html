@@ -7,6 +7,7 @@
   <a class="brand" href="/console">{{template "logo"}}Rimwise</a>
   <nav aria-label="Console">
     {{template "sidebarLink" dict "current" .Section "section" "" "icon" "overview" "label" "Overview"}}
+    {{template "sidebarLink" dict "current" .Section "section" "history" "icon" "clock" "label" "History"}}
     <h2>Catalog</h2>
     {{template "sidebarLink" dict "current" .Section "section" "products" "icon" "weight" "label" "Products"}}
     {{template "sidebarLink" dict "current" .Section "section" "fitment" "icon" "car" "label" "Fitment rules"}}
