@@ -28,6 +28,19 @@ type Batch struct {
 	Summary   string
 	Upserts   Records
 	Deletions []Deletion
+	// RequiredVersion, unless zero, fails the batch with ErrCatalogChanged when the catalog is at another version.
+	RequiredVersion Version
+}
+
+// CollectDeletedIDs returns the ids among deletions that are of kind.
+func CollectDeletedIDs(deletions []Deletion, kind Kind) []string {
+	ids := []string{}
+	for _, deletion := range deletions {
+		if deletion.Kind == kind {
+			ids = append(ids, deletion.ID)
+		}
+	}
+	return ids
 }
 
 // Deletion removes one record. Version has the same meaning as in an upsert. Deleting an absent record changes nothing.

@@ -9,6 +9,9 @@ import (
 // ErrNotFound reports that no record has the requested id.
 var ErrNotFound = errors.New("catalog record not found")
 
+// ErrCatalogChanged reports that the catalog is no longer at a batch's RequiredVersion.
+var ErrCatalogChanged = errors.New("catalog version differs from the batch's RequiredVersion")
+
 // NoIndex is the OtherIndex of a FieldError that involves no other record of the batch.
 const NoIndex = -1
 

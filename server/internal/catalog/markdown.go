@@ -8,8 +8,10 @@ import (
 
 	"github.com/microcosm-cc/bluemonday"
 	"github.com/yuin/goldmark"
+	"github.com/yuin/goldmark/ast"
 	"github.com/yuin/goldmark/extension"
 	goldmarkhtml "github.com/yuin/goldmark/renderer/html"
+	"github.com/yuin/goldmark/text"
 )
 
 var (
@@ -54,4 +56,20 @@ func RenderArticleBody(bodyMarkdown, videoURL string) (string, error) {
 		body += `<iframe src="` + html.EscapeString(videoURL) + `"></iframe>`
 	}
 	return body, nil
+}
+
+// collectImageURLs returns the address of each Markdown image under node.
+func collectImageURLs(node ast.Node) []string {
+	var urls []string
+	if image, ok := node.(*ast.Image); ok {
+		urls = append(urls, string(image.Destination))
+	}
+	for child := node.FirstChild(); child != nil; child = child.NextSibling() {
+		urls = append(urls, collectImageURLs(child)...)
+	}
+	return urls
+}
+
+func parseMarkdown(markdown string) ast.Node {
+	return markdownConverter.Parser().Parse(text.NewReader([]byte(markdown)))
 }

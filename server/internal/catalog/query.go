@@ -33,11 +33,18 @@ type FitmentRuleQuery struct {
 	EndingInYear int
 }
 
+// ArticleQuery selects articles and policies. Search covers title, tags and text.
+type ArticleQuery struct {
+	PageQuery
+	// Kind restricts the list when it is not empty.
+	Kind ArticleKind
+}
+
 // RecordCounts is the size of the catalog.
 type RecordCounts struct {
-	ClipStyles   int `db:"clip_styles"`
-	Products     int `db:"products"`
-	FitmentRules int `db:"fitment_rules"`
-	Articles     int `db:"articles"`
-	Contacts     int `db:"contacts"`
+	ClipStyles   int
+	Products     int
+	FitmentRules int
+	Articles     int
+	Contacts     int
 }
