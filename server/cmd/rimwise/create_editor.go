@@ -15,7 +15,10 @@ import (
 	"rimwise/server/internal/mysql"
 )
 
-var errCreateEditorUsage = errors.New("usage: rimwise create-editor EMAIL (the password is read from the terminal or standard input)")
+var (
+	errPasswordMismatch  = errors.New("the two passwords do not match")
+	errCreateEditorUsage = errors.New("usage: rimwise create-editor EMAIL (the password is read from the terminal or standard input)")
+)
 
 // runCreateEditor takes no password argument, which would show in the process list and the shell history.
 func runCreateEditor(ctx context.Context, args []string, streams standardStreams) error {
@@ -71,7 +74,7 @@ func promptNewPassword(input io.Reader, output io.Writer) (string, error) {
 		return "", err
 	}
 	if password != confirmation {
-		return "", errors.New("the two passwords do not match")
+		return "", errPasswordMismatch
 	}
 	return password, nil
 }

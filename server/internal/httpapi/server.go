@@ -10,6 +10,7 @@ import (
 
 	"rimwise/server/api"
 	"rimwise/server/internal/catalogsync"
+	"rimwise/server/internal/images"
 	"rimwise/server/internal/vehicle"
 )
 
@@ -18,7 +19,7 @@ type Dependencies struct {
 	Versions *catalogsync.VersionTracker
 	Payloads *catalogsync.PayloadCache
 	Vehicles *vehicle.Service
-	Images   ImageReader
+	Images   *images.Service
 	Logger   *slog.Logger
 }
 

@@ -23,7 +23,7 @@ type codec struct {
 var codecs = map[string]codec{
 	"image/jpeg": {imagemeta.JPEG, jpeg.DecodeConfig, jpeg.Decode},
 	"image/png":  {imagemeta.PNG, png.DecodeConfig, png.Decode},
-	"image/webp": {imagemeta.WebP, webp.DecodeConfig, webp.Decode},
+	"image/webp": {imagemeta.WebP, webp.DecodeConfig, decodeWebP},
 }
 
 // decodeImage checks the format and the declared dimensions before it allocates any pixels.

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"hash/crc32"
 	"image"
+	"image/color"
 	"image/draw"
 	"image/jpeg"
 	"math/rand/v2"
@@ -139,4 +140,14 @@ func readFile(t *testing.T, path string) []byte {
 	content, err := os.ReadFile(path)
 	requireError(t, err, nil)
 	return content
+}
+
+func TestLossyWebPKeepsItsColors(t *testing.T) {
+	picture, _ := decodeRendition(t, readFile(t, "testdata/opaque.webp"))
+
+	// The file is pure red.
+	actual := color.RGBAModel.Convert(picture.At(24, 16)).(color.RGBA)
+	if actual.R < 250 || actual.G > 5 || actual.B > 5 {
+		t.Errorf("actual color %v, expected within 5 of {255 0 0}", actual)
+	}
 }
