@@ -75,7 +75,9 @@ export function getTotals(items: readonly OrderItem[]): OrderTotals {
   };
 }
 
-export function getProductIds(items: readonly OrderItem[]): string[] {
+export function getProductIds(
+  items: readonly Pick<OrderItem, 'productId'>[],
+): string[] {
   return items.flatMap(item => item.productId ?? []);
 }
 

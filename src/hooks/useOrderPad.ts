@@ -60,7 +60,7 @@ export function usePadTotals(): OrderTotals {
   return usePad(getTotals).data ?? getTotals([]);
 }
 
-export function usePadLine(lineId: string): PadLine | undefined {
+export function usePadLine(lineId: string | undefined): PadLine | undefined {
   return usePad(pad => pad.find(line => line.id === lineId)).data;
 }
 
@@ -156,6 +156,8 @@ function createPadActions(
   }
 
   return {
+    getLines: () => queryClient.getQueryData<Pad>(padQueryKey) ?? [],
+
     addItem,
 
     addProduct: (product: Product, addedBy: AddedBy, quantity = 1) =>

@@ -8,25 +8,48 @@ import { useShowToast } from '../../context/ToastContext';
 import type { Order } from '../../domain/order';
 import { buildOrderEmail, type OrderEmail } from '../../domain/orderEmail';
 import { usePendingOrderActions } from '../../hooks/usePendingOrder';
-import type { MailOutcome } from '../../services/mailComposer';
+import { useDialog } from '../ui';
 import { useOrderConfirmation } from './useOrderConfirmation';
-
-type Transport = (email: OrderEmail) => Promise<MailOutcome>;
 
 /** Stores the previewed order, hands it to the device and acts on the outcome. */
 export function useOrderSender(preview: Pick<Order, 'header' | 'lines'>) {
   const { t } = useTranslation();
   const showToast = useShowToast();
+  const { askConfirmation } = useDialog();
   const { mailComposer, fileSharer } = useDependencies();
   const { saveOrder, discardOrder } = usePendingOrderActions();
   const { completeOrder, askWhetherSent } = useOrderConfirmation();
   // State alone would let two taps in one frame through.
   const isSendingRef = useRef(false);
   const [isSending, setIsSending] = useState(false);
-  const [isMailUnavailable, setIsMailUnavailable] = useState(false);
 
-  async function deliverOrder(order: Order, transport: Transport) {
-    const outcome = await transport(buildOrderEmail(order)).catch(
+  /** Offers the clipboard and the share sheet when the device cannot send mail. */
+  async function deliverEmail(email: OrderEmail) {
+    const outcome = await mailComposer.compose(email);
+    if (outcome !== 'unavailable') {
+      return outcome;
+    }
+    const shouldShare = await askConfirmation({
+      icon: 'email-off-outline',
+      title: t('order.sending.noMailTitle'),
+      message: t('order.sending.noMailMessage'),
+      confirmLabel: t('order.sending.copyAndShare'),
+    });
+    if (!shouldShare) {
+      return 'cancelled';
+    }
+    await setStringAsync(email.body);
+    // The copied text is the whole order, so it can go out without the CSV.
+    await fileSharer
+      .share(email.attachment)
+      .catch(() =>
+        showToast({ tone: 'warning', title: t('order.sending.shareFailed') }),
+      );
+    return 'unknown';
+  }
+
+  async function deliverOrder(order: Order) {
+    const outcome = await deliverEmail(buildOrderEmail(order)).catch(
       () => 'failed' as const,
     );
     if (outcome === 'sent') {
@@ -36,18 +59,14 @@ export function useOrderSender(preview: Pick<Order, 'header' | 'lines'>) {
       return askWhetherSent(order);
     }
     await discardOrder();
-    if (outcome === 'unavailable') {
-      setIsMailUnavailable(true);
-    } else {
-      showToast({
-        tone: outcome === 'failed' ? 'error' : 'neutral',
-        title: t(`order.sending.${outcome}`),
-        message: t('order.sending.padKept'),
-      });
-    }
+    showToast({
+      tone: outcome === 'failed' ? 'error' : 'neutral',
+      title: t(`order.sending.${outcome}`),
+      message: t('order.sending.padKept'),
+    });
   }
 
-  async function sendOrder(transport: Transport) {
+  async function sendOrder() {
     if (isSendingRef.current) {
       return;
     }
@@ -56,7 +75,7 @@ export function useOrderSender(preview: Pick<Order, 'header' | 'lines'>) {
     const sentAt = new Date().toISOString();
     const order = { ...preview, id: randomUUID(), sentAt };
     await saveOrder(order).then(
-      () => deliverOrder(order, transport),
+      () => deliverOrder(order),
       () =>
         showToast({
           tone: 'error',
@@ -68,21 +87,5 @@ export function useOrderSender(preview: Pick<Order, 'header' | 'lines'>) {
     setIsSending(false);
   }
 
-  async function copyAndShare(email: OrderEmail): Promise<MailOutcome> {
-    await setStringAsync(email.body);
-    // The copied text is the whole order, so it can go out without the CSV.
-    await fileSharer
-      .share(email.attachment)
-      .catch(() =>
-        showToast({ tone: 'warning', title: t('order.sending.shareFailed') }),
-      );
-    return 'unknown';
-  }
-
-  return {
-    isSending,
-    isMailUnavailable,
-    sendByEmail: () => sendOrder(email => mailComposer.compose(email)),
-    sendBySharing: () => sendOrder(copyAndShare),
-  };
+  return { isSending, sendOrder };
 }
