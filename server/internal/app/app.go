@@ -18,6 +18,7 @@ import (
 	"rimwise/server/internal/console"
 	"rimwise/server/internal/httpapi"
 	"rimwise/server/internal/images"
+	"rimwise/server/internal/importer"
 	"rimwise/server/internal/jobs"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/vehicle"
@@ -47,6 +48,7 @@ type application struct {
 	metrics   *metrics
 	api       *httpapi.Server
 	versions  *catalogsync.VersionTracker
+	imports   *importer.JobRunner
 	runWorker func(context.Context) error
 }
 
@@ -66,10 +68,12 @@ func newApplication(options Options, queue *jobs.Queue) (*application, error) {
 		SessionSecret: options.SessionSecret,
 		PublicURL:     options.PublicURL,
 	})
+	imports := importer.NewJobRunner(mysql.NewImportJobStore(options.Database), store, logger)
 	editorConsole, err := console.New(console.Dependencies{
 		Catalog:   store,
 		Accounts:  accounts,
 		Images:    imageService,
+		Imports:   imports,
 		Logger:    logger,
 		PublicURL: publicURL,
 	})
@@ -99,6 +103,7 @@ func newApplication(options Options, queue *jobs.Queue) (*application, error) {
 		metrics:   metrics,
 		api:       api,
 		versions:  versions,
+		imports:   imports,
 		runWorker: func(ctx context.Context) error { return queue.RunWorker(ctx, accounts, imageService) },
 	}, nil
 }

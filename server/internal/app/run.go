@@ -41,6 +41,7 @@ func Run(ctx context.Context, options Options, listeners Listeners) (err error) 
 	if err != nil {
 		return err
 	}
+	defer application.imports.Close()
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return application.runWorker(ctx) })

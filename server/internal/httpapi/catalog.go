@@ -43,7 +43,7 @@ func (s *Server) GetCatalog(w http.ResponseWriter, r *http.Request, params api.G
 	}
 
 	header := w.Header()
-	header.Set("Vary", "Accept-Encoding")
+	header.Add("Vary", "Accept-Encoding")
 	if respondIfNotModified(w, r, payload.ETag) {
 		return
 	}

@@ -72,8 +72,8 @@ func (s *Server) StreamCatalogEvents(w http.ResponseWriter, r *http.Request) {
 	events.count.Add(1)
 	// Returning from the handler frees the HTTP server's per-connection buffers.
 	go func() {
-		defer events.slots.Release(1)
 		defer events.count.Add(-1)
+		defer events.slots.Release(1)
 		defer connection.Close()
 		events.sendVersions(connection, state, s.Versions)
 	}()

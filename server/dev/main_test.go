@@ -1,0 +1,153 @@
+package main
+
+import (
+	"context"
+	"io"
+	"net/http"
+	"os"
+	"path/filepath"
+	"regexp"
+	"strings"
+	"sync"
+	"testing"
+
+	"github.com/google/go-cmp/cmp"
+	"github.com/google/go-cmp/cmp/cmpopts"
+
+	"rimwise/server/api"
+	"rimwise/server/api/apitest"
+	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/mysql"
+	"rimwise/server/internal/mysql/mysqltest"
+)
+
+var (
+	sampleDirectory   = filepath.Join("..", "..", "dev")
+	sampleCatalogPath = filepath.Join(sampleDirectory, "catalog.json")
+)
+
+func newTestSettings(t *testing.T) settings {
+	return settings{databaseDSN: mysqltest.CreateEmptyDatabase(t), httpAddr: "127.0.0.1:0", sampleDirectory: sampleDirectory}
+}
+
+// startDevServer returns a client for the address that the server prints, and a function that stops the server.
+func startDevServer(t *testing.T, settings settings) (client apitest.Client, stop func()) {
+	t.Helper()
+	output, err := os.Create(filepath.Join(t.TempDir(), "output"))
+	if err != nil {
+		t.Fatal(err)
+	}
+	ctx, cancel := context.WithCancel(t.Context())
+	var running sync.WaitGroup
+	running.Go(func() {
+		defer output.Close()
+		if err := runServer(ctx, settings, output); err != nil {
+			t.Errorf("run dev server: %v", err)
+		}
+	})
+	stop = func() {
+		cancel()
+		running.Wait()
+	}
+	t.Cleanup(stop)
+
+	apitest.WaitForValue(t, true, func() bool {
+		if t.Failed() {
+			t.FailNow()
+		}
+		printed, _ := os.ReadFile(output.Name())
+		client.BaseURL = regexp.MustCompile(`http://\S+`).FindString(string(printed))
+		return client.BaseURL != ""
+	})
+	client.WaitUntilReady(t)
+	return client, stop
+}
+
+func TestSampleArticlesHoldTheHTMLThatTheServerRenders(t *testing.T) {
+	records, err := readJSONFile[catalog.Records](sampleCatalogPath)
+	if err != nil || len(records.Articles) == 0 {
+		t.Fatalf("actual article count %d and error %v, expected articles", len(records.Articles), err)
+	}
+	for _, article := range records.Articles {
+		expected, err := catalog.RenderArticleBody(article.BodyMarkdown, article.VideoURL)
+		if diff := cmp.Diff(expected, article.BodyRich); err != nil || diff != "" {
+			t.Errorf("bodyRich of %s: error %v (-expected +actual):\n%s", article.ID, err, diff)
+		}
+	}
+}
+
+func TestServedSnapshotEqualsTheSampleCatalog(t *testing.T) {
+	client, _ := startDevServer(t, newTestSettings(t))
+	expected, err := readJSONFile[api.CatalogChanges](sampleCatalogPath)
+	if err != nil {
+		t.Fatal(err)
+	}
+	actual := apitest.Decode[api.CatalogChanges](t, client.Get(t, "/catalog", "Accept-Encoding", "gzip"))
+
+	diff := cmp.Diff(expected, actual,
+		cmpopts.IgnoreFields(api.CatalogChanges{}, "Version", "RevisionID"),
+		cmpopts.IgnoreFields(api.Product{}, "UpdatedAt"),
+		cmpopts.IgnoreFields(api.Article{}, "UpdatedAt"),
+		cmpopts.SortSlices(func(a, b api.ClipStyle) bool { return a.Code < b.Code }),
+		cmpopts.SortSlices(func(a, b api.Product) bool { return a.ID < b.ID }),
+		cmpopts.SortSlices(func(a, b api.FitmentRule) bool { return a.ID < b.ID }),
+		cmpopts.SortSlices(func(a, b api.Article) bool { return a.ID < b.ID }),
+		cmpopts.SortSlices(func(a, b api.Contact) bool { return a.ID < b.ID }),
+	)
+	if diff != "" {
+		t.Errorf("(-expected +actual):\n%s", diff)
+	}
+}
+
+func TestEverySampleImageIsServed(t *testing.T) {
+	client, _ := startDevServer(t, newTestSettings(t))
+	paths := regexp.MustCompile(`/images/[\w.-]+`).FindAllString(string(client.Get(t, "/catalog").Body), -1)
+	if len(paths) == 0 {
+		t.Fatal("the sample catalog refers to no image")
+	}
+	for _, path := range paths {
+		if actual := client.Get(t, path).Status; actual != http.StatusOK {
+			t.Errorf("GET %s: actual status %d, expected 200", path, actual)
+		}
+	}
+}
+
+func TestRestartKeepsTheCatalogAndDropDatabaseRemovesIt(t *testing.T) {
+	settings := newTestSettings(t)
+	client, stop := startDevServer(t, settings)
+	expected := string(client.Get(t, "/catalog/version").Body)
+	stop()
+
+	settings.dropsDatabase = true
+	client, stop = startDevServer(t, settings)
+	if actual := string(client.Get(t, "/catalog/version").Body); actual != expected {
+		t.Errorf("actual version %s, expected %s", actual, expected)
+	}
+	stop()
+	if _, err := mysql.Open(t.Context(), settings.databaseDSN); err == nil {
+		t.Error("the database still exists")
+	}
+}
+
+func TestBrowserPreviewCanUseTheAPIFromAnotherOrigin(t *testing.T) {
+	const origin = "http://localhost:8081"
+	settings := newTestSettings(t)
+	settings.skipsSeeding = true
+	client, _ := startDevServer(t, settings)
+
+	if actual := client.Get(t, "/vehicles/makes?year=2018", "Origin", origin).Header.Get("Access-Control-Allow-Origin"); actual != "*" {
+		t.Errorf("actual Access-Control-Allow-Origin %q, expected *", actual)
+	}
+	if actual := apitest.ReadEvent(t, client.OpenEventStream(t, http.Header{"Origin": {origin}})); actual.Version != catalog.InitialVersion {
+		t.Errorf("actual version %d, expected an unedited catalog", actual.Version)
+	}
+}
+
+func TestUnreachableMySQLIsNamedWithTheVariableToSet(t *testing.T) {
+	socketPath := filepath.Join(t.TempDir(), "absent.sock")
+	settings := settings{databaseDSN: "root@unix(" + socketPath + ")/", httpAddr: "127.0.0.1:0", sampleDirectory: sampleDirectory}
+	err := runServer(t.Context(), settings, io.Discard)
+	if err == nil || !strings.Contains(err.Error(), socketPath) || !strings.Contains(err.Error(), "DATABASE_DSN") {
+		t.Errorf("actual error %v, expected it to name %s and DATABASE_DSN", err, socketPath)
+	}
+}
