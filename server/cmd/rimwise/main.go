@@ -37,6 +37,7 @@ type command struct {
 var commands = []command{
 	{"serve", "Serve the phone's API and the editors' console", runServe},
 	{"migrate", "Bring the database schema up to date", runMigrate},
+	{"import", "Import products or fitment rules from a CSV or XLSX file", runImport},
 	{"create-editor", "Create a console account", runCreateEditor},
 }
 

@@ -9,6 +9,7 @@ import (
 
 	"rimwise/server/internal/account"
 	"rimwise/server/internal/images"
+	"rimwise/server/internal/importer"
 	"rimwise/server/internal/mysql"
 )
 
@@ -20,6 +21,7 @@ type Dependencies struct {
 	Catalog  *mysql.CatalogStore
 	Accounts *account.Service
 	Images   *images.Service
+	Imports  *importer.JobRunner
 	Logger   *slog.Logger
 	// PublicURL is the server's external address. Cookies are Secure when its scheme is https.
 	PublicURL *url.URL

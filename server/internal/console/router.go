@@ -24,6 +24,7 @@ func (c *Console) Handler() chi.Router {
 	router.Group(func(protected chi.Router) {
 		protected.Use(c.requireEditor)
 		c.mountAccountRoutes(protected)
+		c.mountImportRoutes(protected)
 		c.mountCatalogRoutes(protected)
 		protected.NotFound(c.renderNotFound)
 		protected.MethodNotAllowed(c.renderNotFound)

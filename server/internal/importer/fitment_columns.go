@@ -1,0 +1,63 @@
+package importer
+
+import (
+	"strings"
+
+	"rimwise/server/internal/catalog"
+)
+
+const (
+	idColumn          = "id"
+	partNumbersColumn = "partNumbers"
+)
+
+// ruleKeyColumnNames are required in a file without an id column. An absent trim column means no trim.
+var ruleKeyColumnNames = []string{"make", "model", "yearFrom", "yearTo", "rimType"}
+
+type rule = catalog.FitmentRule
+
+func listFitmentColumns(stored *snapshot) []column[rule] {
+	return []column[rule]{
+		newTextColumn(idColumn, 12, func(r *rule) *string { return &r.ID }),
+		newIdentifierColumn("make", 16, func(r *rule) *string { return &r.Make }),
+		newIdentifierColumn("model", 20, func(r *rule) *string { return &r.Model }),
+		newIntegerColumn("yearFrom", func(r *rule) *int { return &r.YearFrom }),
+		newIntegerColumn("yearTo", func(r *rule) *int { return &r.YearTo }),
+		newIdentifierColumn("trim", 16, func(r *rule) *string { return &r.Trim }),
+		newParsedColumn("rimType", 10, func(r *rule) *catalog.RimType { return &r.RimType }, formatText, rimTypes.parse),
+		newTextColumn("clipStyleCode", 14, func(r *rule) *string { return &r.ClipStyleCode }),
+		newParsedColumn("tapeRecommended", 18, func(r *rule) *bool { return &r.TapeRecommended }, formatBoolean, parseBoolean),
+		newPartNumbersColumn(stored),
+		newTextColumn("note", 60, func(r *rule) *string { return &r.Note }),
+	}
+}
+
+// newPartNumbersColumn converts between part numbers and product ids.
+func newPartNumbersColumn(stored *snapshot) column[rule] {
+	productsByID := indexRecords(stored.products, func(product catalog.Product) string { return product.ID })
+	productsByPartNumber := stored.indexProductsByPartNumber()
+
+	formatPartNumbers := func(productIDs []string) string {
+		partNumbers := make([]string, len(productIDs))
+		for index, id := range productIDs {
+			partNumbers[index] = productsByID[id].PartNumber
+		}
+		return formatList(partNumbers)
+	}
+	parsePartNumbers := func(cell string) ([]string, error) {
+		var productIDs, unknownPartNumbers []string
+		for _, partNumber := range splitList(cell) {
+			if product := productsByPartNumber[catalog.NormalizePartNumber(partNumber)]; product != nil {
+				productIDs = append(productIDs, product.ID)
+			} else {
+				unknownPartNumbers = append(unknownPartNumbers, partNumber)
+			}
+		}
+		if len(unknownPartNumbers) > 0 {
+			return nil, newCellError(strings.Join(unknownPartNumbers, ", "),
+				"isn’t in the catalog. Check the spelling, or import the products first.")
+		}
+		return productIDs, nil
+	}
+	return newParsedColumn(partNumbersColumn, 30, func(r *rule) *[]string { return &r.ProductIDs }, formatPartNumbers, parsePartNumbers)
+}

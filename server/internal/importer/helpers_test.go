@@ -1,0 +1,121 @@
+package importer_test
+
+import (
+	"encoding/json"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/google/go-cmp/cmp"
+	"github.com/jmoiron/sqlx"
+
+	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/importer"
+	"rimwise/server/internal/mysql"
+	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/spreadsheet"
+)
+
+// sampleCatalog is a database that holds the sample catalog at version 2.
+type sampleCatalog struct {
+	*mysql.CatalogStore
+	db *sqlx.DB
+}
+
+func openSampleCatalog(t *testing.T) sampleCatalog {
+	t.Helper()
+	content, err := os.ReadFile("../../../dev/catalog.json")
+	requireNoError(t, err)
+	var records catalog.Records
+	requireNoError(t, json.Unmarshal(content, &records))
+	db := mysqltest.OpenDatabase(t)
+	sample := sampleCatalog{mysql.NewCatalogStore(db), db}
+	sample.upsert(t, records)
+	return sample
+}
+
+func (sample sampleCatalog) upsert(t *testing.T, records catalog.Records) {
+	t.Helper()
+	_, err := sample.ApplyBatch(t.Context(), catalog.Batch{Editor: "test", Upserts: records}, catalog.ApplyOptions{})
+	requireNoError(t, err)
+}
+
+func newFile(subject importer.Subject, lines ...string) importer.File {
+	return importer.File{
+		Subject: subject, Name: "test.csv", Encoding: spreadsheet.UTF8, Content: []byte(strings.Join(lines, "\n")),
+	}
+}
+
+func (sample sampleCatalog) importFile(t *testing.T, file importer.File, isDryRun bool) importer.Report {
+	t.Helper()
+	options := importer.Options{Editor: "test", ApplyOptions: catalog.ApplyOptions{DryRun: isDryRun}}
+	report, err := importer.Import(t.Context(), sample, file, options)
+	requireNoError(t, err)
+	return report
+}
+
+func (sample sampleCatalog) previewLines(t *testing.T, subject importer.Subject, lines ...string) importer.Report {
+	t.Helper()
+	return sample.importFile(t, newFile(subject, lines...), true)
+}
+
+// applyLines fails the test if the file has problems.
+func (sample sampleCatalog) applyLines(t *testing.T, subject importer.Subject, lines ...string) importer.Report {
+	t.Helper()
+	report := sample.importFile(t, newFile(subject, lines...), false)
+	if len(report.Problems) > 0 {
+		t.Fatalf("unexpected problems: %v", report.Problems)
+	}
+	return report
+}
+
+func (sample sampleCatalog) getProduct(t *testing.T, partNumber string) catalog.Product {
+	t.Helper()
+	products, err := sample.FindProductsByPartNumber(t.Context(), []string{partNumber})
+	if err != nil || len(products) != 1 {
+		t.Fatalf("find product %s: %d matches, error %v", partNumber, len(products), err)
+	}
+	return products[0]
+}
+
+func (sample sampleCatalog) getVersionNumber(t *testing.T) int64 {
+	t.Helper()
+	version, err := sample.GetVersion(t.Context())
+	requireNoError(t, err)
+	return version.Number
+}
+
+func listStatuses(report importer.Report) (statuses []catalog.Status) {
+	for _, row := range report.Rows {
+		statuses = append(statuses, row.Status)
+	}
+	return statuses
+}
+
+// assertProblems compares each problem with a pattern in which "…" separates a prefix from a later substring.
+func assertProblems(t *testing.T, report importer.Report, expectedPatterns ...string) {
+	t.Helper()
+	if len(report.Problems) != len(expectedPatterns) {
+		t.Fatalf("actual problems %q, expected %q", report.Problems, expectedPatterns)
+	}
+	for index, expected := range expectedPatterns {
+		actual := report.Problems[index].Error()
+		if prefix, substring, _ := strings.Cut(expected, "…"); !strings.HasPrefix(actual, prefix) || !strings.Contains(actual, substring) {
+			t.Errorf("actual problem %q, expected %q", actual, expected)
+		}
+	}
+}
+
+func requireNoError(t *testing.T, err error) {
+	t.Helper()
+	if err != nil {
+		t.Fatalf("unexpected error: %v", err)
+	}
+}
+
+func assertEqual[T any](t *testing.T, actual, expected T) {
+	t.Helper()
+	if diff := cmp.Diff(expected, actual); diff != "" {
+		t.Errorf("mismatch (-expected +actual):\n%s", diff)
+	}
+}

@@ -1,0 +1,65 @@
+package importer
+
+import (
+	"context"
+	"fmt"
+	"iter"
+
+	"rimwise/server/internal/catalog"
+)
+
+// snapshot is the part of one catalog version that an import or export needs.
+type snapshot struct {
+	version      catalog.Version
+	manufacturer catalog.Manufacturer
+	clipStyles   []catalog.ClipStyle
+	products     []catalog.Product
+	// rules is empty for Products.
+	rules []catalog.FitmentRule
+}
+
+func readSnapshot(ctx context.Context, store CatalogStore, subject Subject) (*snapshot, error) {
+	result := &snapshot{}
+	err := store.ReadChanges(ctx, catalog.Version{}, func(changes catalog.Changes) (err error) {
+		result.version, result.manufacturer = changes.Version, changes.Manufacturer
+		if result.clipStyles, err = collectRecords(changes.ClipStyles); err != nil {
+			return err
+		}
+		if result.products, err = collectRecords(changes.Products); err != nil {
+			return err
+		}
+		if subject == Fitment {
+			result.rules, err = collectRecords(changes.FitmentRules)
+		}
+		return err
+	})
+	if err != nil {
+		return nil, fmt.Errorf("read catalog: %w", err)
+	}
+	return result, nil
+}
+
+func collectRecords[T any](sequence iter.Seq2[T, error]) ([]T, error) {
+	var records []T
+	for record, err := range sequence {
+		if err != nil {
+			return nil, err
+		}
+		records = append(records, record)
+	}
+	return records, nil
+}
+
+func indexRecords[K comparable, T any](records []T, getKey func(T) K) map[K]*T {
+	index := make(map[K]*T, len(records))
+	for position := range records {
+		index[getKey(records[position])] = &records[position]
+	}
+	return index
+}
+
+func (stored *snapshot) indexProductsByPartNumber() map[string]*catalog.Product {
+	return indexRecords(stored.products, func(product catalog.Product) string {
+		return catalog.NormalizePartNumber(product.PartNumber)
+	})
+}

@@ -1,0 +1,143 @@
+package spreadsheet
+
+import (
+	"bytes"
+	"errors"
+	"fmt"
+	"regexp"
+	"strconv"
+	"strings"
+
+	"github.com/xuri/excelize/v2"
+)
+
+// excelPrecision is the number of significant digits that Excel keeps.
+const excelPrecision = 15
+
+var (
+	errUnreadableWorkbook = Problem{Message: "The file is damaged, or it isn’t an Excel workbook. Save it again as .xlsx or CSV."}
+
+	displayedNumberPattern = regexp.MustCompile(`^ *-?[\d,]*\.?\d*(E[+-]\d+)? *$`)
+	zeroPaddedPattern      = regexp.MustCompile(`^0\d+$`)
+)
+
+func readXLSX(content []byte, columnNames []string) (table Table, err error) {
+	hasMergedCells, err := inspectArchive(content)
+	if err != nil {
+		return Table{}, err
+	}
+	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{
+		UnzipSizeLimit:   MaxUnzippedBytes,
+		ShortDatePattern: "yyyy-mm-dd",
+	})
+	if err != nil {
+		return Table{}, errUnreadableWorkbook
+	}
+	defer func() { err = errors.Join(err, workbook.Close()) }()
+
+	sheetName, source, err := findSheet(workbook, columnNames)
+	if err != nil {
+		return Table{}, err
+	}
+	if table, err = newTable(source); err != nil {
+		return Table{}, err
+	}
+	table.UsesDecimalPoint = true
+
+	var merges verticalMerges
+	if hasMergedCells {
+		if merges, err = listVerticalMerges(workbook, sheetName); err != nil {
+			return Table{}, errUnreadableWorkbook
+		}
+	}
+	err = scanSheet(workbook, sheetName, excelize.TotalRows, func(rowNumber int, cells []string) error {
+		if rowNumber <= source.rowNumber {
+			return nil
+		}
+		return table.appendRow(rowNumber, merges.fillCells(rowNumber, cells))
+	})
+	return table, err
+}
+
+// findSheet returns the only visible sheet that has a header.
+func findSheet(workbook *excelize.File, columnNames []string) (foundName string, found header, err error) {
+	if workbook.SheetCount == 0 {
+		return "", header{}, errUnreadableWorkbook
+	}
+	for _, sheetName := range workbook.GetSheetList() {
+		if isVisible, err := workbook.GetSheetVisible(sheetName); err != nil || !isVisible {
+			continue
+		}
+		var best header
+		err := scanSheet(workbook, sheetName, headerSearchRowCount, func(rowNumber int, cells []string) error {
+			if candidate := parseHeader(rowNumber, cells, columnNames); candidate.outranks(best) {
+				best = candidate
+			}
+			return nil
+		})
+		switch {
+		case err != nil:
+			return "", header{}, err
+		case best.isFound() && found.isFound():
+			return "", header{}, Problem{Message: fmt.Sprintf(
+				"The sheets “%s” and “%s” both have columns to import. Combine them, or hide one.", foundName, sheetName)}
+		case best.isFound():
+			foundName, found = sheetName, best
+		}
+	}
+	if !found.isFound() {
+		return "", header{}, newMissingHeaderProblem(columnNames)
+	}
+	return foundName, found, nil
+}
+
+// scanSheet calls visit for each row up to lastRowNumber. An excelize iterator yields either displayed or stored
+// values, and resolveCell needs both, so two iterators advance together.
+func scanSheet(workbook *excelize.File, sheetName string, lastRowNumber int, visit func(int, []string) error) error {
+	displayedRows, err := workbook.Rows(sheetName)
+	if err != nil {
+		return errUnreadableWorkbook
+	}
+	defer displayedRows.Close()
+	storedRows, err := workbook.Rows(sheetName)
+	if err != nil {
+		return errUnreadableWorkbook
+	}
+	defer storedRows.Close()
+
+	for rowNumber := 1; rowNumber <= lastRowNumber && displayedRows.Next() && storedRows.Next(); rowNumber++ {
+		displayedCells, displayedErr := displayedRows.Columns()
+		cells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
+		if displayedErr != nil || storedErr != nil {
+			return errUnreadableWorkbook
+		}
+		for index := range min(len(cells), len(displayedCells)) {
+			cells[index] = resolveCell(displayedCells[index], cells[index])
+		}
+		if err := visit(rowNumber, cells); err != nil {
+			return err
+		}
+	}
+	if displayedRows.Error() != nil {
+		return errUnreadableWorkbook
+	}
+	return nil
+}
+
+// resolveCell returns the displayed text, unless a number format has rounded, grouped or abbreviated the stored number.
+// Leading zeros that a format adds are kept, because they belong to a part number or barcode.
+func resolveCell(displayed, stored string) string {
+	if displayed == stored || !displayedNumberPattern.MatchString(displayed) {
+		return displayed
+	}
+	number, err := strconv.ParseFloat(stored, 64)
+	if err != nil {
+		return stored
+	}
+	number, _ = strconv.ParseFloat(strconv.FormatFloat(number, 'e', excelPrecision-1, 64), 64) // Parses its own output.
+	text := strconv.FormatFloat(number, 'f', -1, 64)
+	if zeroPaddedPattern.MatchString(displayed) && strings.TrimLeft(displayed, "0") == text {
+		return displayed
+	}
+	return text
+}
