@@ -32,7 +32,7 @@ func NormalizeBarcode(payload string) string {
 // NormalizeTypedBarcode is NormalizeBarcode for text that an editor typed or imported. It also accepts a GTIN with
 // spaces or hyphens between its digits, and an 11-digit UPC-A that lost its leading zero.
 func NormalizeTypedBarcode(text string) string {
-	text = normalizeLine(text)
+	text = normalizeIdentifier(text)
 	if typedGTINPattern.MatchString(text) {
 		text = strings.NewReplacer(" ", "", "-", "").Replace(text)
 		if len(text) == 11 {

@@ -12,17 +12,17 @@ func NormalizeVehicleName(name string) string {
 			return -1
 		}
 		return unicode.ToLower(character)
-	}, normalizeLine(name))
+	}, normalizeIdentifier(name))
 }
 
 // NormalizePartNumber returns the comparison key of a part number: upper case, with single spaces.
 func NormalizePartNumber(partNumber string) string {
-	return strings.ToUpper(normalizeLine(partNumber))
+	return strings.ToUpper(normalizeIdentifier(partNumber))
 }
 
 // NormalizeClipStyleCode returns the stored form of a clip style code: upper case, with single spaces.
 func NormalizeClipStyleCode(code string) string {
-	return strings.ToUpper(normalizeLine(code))
+	return strings.ToUpper(normalizeIdentifier(code))
 }
 
 // ModelKey identifies a make and model in any spelling.

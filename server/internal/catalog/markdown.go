@@ -4,36 +4,50 @@ import (
 	"fmt"
 	"html"
 	"regexp"
+	"slices"
 	"strings"
 
 	"github.com/microcosm-cc/bluemonday"
 	"github.com/yuin/goldmark"
 	"github.com/yuin/goldmark/ast"
 	"github.com/yuin/goldmark/extension"
-	goldmarkhtml "github.com/yuin/goldmark/renderer/html"
+	"github.com/yuin/goldmark/parser"
 	"github.com/yuin/goldmark/text"
+	"github.com/yuin/goldmark/util"
 )
 
 var (
-	// Raw HTML passes through goldmark because articlePolicy sanitises the output.
 	markdownConverter = goldmark.New(
+		goldmark.WithParser(newMarkdownParser()),
 		goldmark.WithExtensions(
 			extension.NewTable(extension.WithTableCellAlignMethod(extension.TableCellAlignAttribute)),
 			extension.Strikethrough,
 			extension.Linkify,
 		),
-		goldmark.WithRendererOptions(goldmarkhtml.WithUnsafe()),
 	)
 	articlePolicy = newArticlePolicy()
 
 	linkPattern = regexp.MustCompile(`^(?i:https?://|mailto:|tel:)`)
 )
 
+// newMarkdownParser returns goldmark's default parser without raw HTML, so that text such as "<account number>" is
+// shown as typed instead of being dropped.
+func newMarkdownParser() parser.Parser {
+	isHTMLParser := func(candidate util.PrioritizedValue) bool {
+		return candidate.Value == parser.NewHTMLBlockParser() || candidate.Value == parser.NewRawHTMLParser()
+	}
+	return parser.NewParser(
+		parser.WithBlockParsers(slices.DeleteFunc(parser.DefaultBlockParsers(), isHTMLParser)...),
+		parser.WithInlineParsers(slices.DeleteFunc(parser.DefaultInlineParsers(), isHTMLParser)...),
+		parser.WithParagraphTransformers(parser.DefaultParagraphTransformers()...),
+	)
+}
+
 func newArticlePolicy() *bluemonday.Policy {
 	policy := bluemonday.NewPolicy()
 	policy.AllowElements(
-		"h1", "h2", "h3", "h4", "h5", "h6", "p", "br", "hr", "blockquote", "pre", "code", "strong", "em", "b", "i",
-		"del", "sub", "sup", "ul", "ol", "li", "table", "thead", "tbody", "tr", "th", "td",
+		"h1", "h2", "h3", "h4", "h5", "h6", "p", "br", "hr", "blockquote", "pre", "code", "strong", "em",
+		"del", "ul", "ol", "li", "table", "thead", "tbody", "tr", "th", "td",
 	)
 	policy.AllowAttrs("start").Matching(bluemonday.Integer).OnElements("ol")
 	policy.AllowAttrs("align").Matching(bluemonday.CellAlign).OnElements("th", "td")

@@ -49,7 +49,7 @@ func normalizeClipStyle(style ClipStyle) ClipStyle {
 
 func normalizeProduct(product Product) Product {
 	product.ID = normalizeID(product.ID)
-	product.PartNumber = normalizeLine(product.PartNumber)
+	product.PartNumber = normalizeIdentifier(product.PartNumber)
 	product.Barcodes = normalizeList(product.Barcodes, NormalizeTypedBarcode)
 	product.Name = normalizeLine(product.Name)
 	product.Description = normalizeMultiline(product.Description)
@@ -75,9 +75,9 @@ func normalizeProduct(product Product) Product {
 
 func normalizeFitmentRule(rule FitmentRule) FitmentRule {
 	rule.ID = normalizeID(rule.ID)
-	rule.Make = normalizeLine(rule.Make)
-	rule.Model = normalizeLine(rule.Model)
-	rule.Trim = normalizeLine(rule.Trim)
+	rule.Make = normalizeIdentifier(rule.Make)
+	rule.Model = normalizeIdentifier(rule.Model)
+	rule.Trim = normalizeIdentifier(rule.Trim)
 	if NormalizeVehicleName(rule.Trim) == "" {
 		// Spreadsheets write "-" for "no trim".
 		rule.Trim = ""
@@ -108,7 +108,7 @@ func normalizeContact(contact Contact) Contact {
 	contact.Name = normalizeLine(contact.Name)
 	contact.Region = normalizeLine(contact.Region)
 	contact.Email = normalizeLine(contact.Email)
-	contact.Phone = normalizeLine(contact.Phone)
+	contact.Phone = normalizeIdentifier(contact.Phone)
 	return contact
 }
 

@@ -8,19 +8,29 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-// normalizeLine normalises a single-line value: it collapses whitespace and replaces the typographic hyphens that word
-// processors insert, so that they compare equal to "-".
+// normalizeIdentifier is normalizeLine for a value that is matched rather than read. It also replaces the typographic
+// dashes that word processors substitute for "-".
+func normalizeIdentifier(text string) string {
+	if isNormalizedASCII(text) {
+		return text
+	}
+	return strings.Map(func(character rune) rune {
+		if unicode.Is(unicode.Dash, character) {
+			return '-'
+		}
+		return character
+	}, normalizeLine(text))
+}
+
+// normalizeLine is normalizeMultiline with each run of whitespace collapsed to one space.
 func normalizeLine(text string) string {
 	if isNormalizedASCII(text) {
 		return text
 	}
-	return hyphenReplacer.Replace(strings.Join(strings.Fields(normalizeMultiline(text)), " "))
+	return strings.Join(strings.Fields(normalizeMultiline(text)), " ")
 }
 
-var (
-	hyphenReplacer  = strings.NewReplacer("\u2010", "-", "\u2011", "-", "\u2212", "-")
-	newlineReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
-)
+var newlineReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
 // normalizeMultiline trims text, converts its line breaks to "\n" and removes invisible characters. Invalid UTF-8
 // becomes U+FFFD, which validation rejects.

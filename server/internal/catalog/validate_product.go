@@ -49,7 +49,7 @@ func (state *planner) validateProduct(validator recordValidator, product Product
 	if validator.checkCount("articleIds", "linked articles", len(product.ArticleIDs), maxLinkedArticleCount) {
 		for _, articleID := range product.ArticleIDs {
 			if state.articles.findFinal(articleID) == nil {
-				validator.addError("articleIds", "The linked article “%s” does not exist. It may have been deleted.", articleID)
+				validator.addError("articleIds", "A linked article has been deleted. Check the links and save again.")
 			}
 		}
 	}

@@ -26,7 +26,7 @@ func (state *planner) validateFitmentRule(validator recordValidator, rule Fitmen
 	for _, productID := range rule.ProductIDs {
 		switch product := state.products.findFinal(productID); {
 		case product == nil:
-			validator.addError("productIds", "The product “%s” does not exist. It may have been deleted.", productID)
+			validator.addError("productIds", "A product of this rule has been deleted. Check the list and save again.")
 		case hasClipStyle && contradictsClipStyle(product, rule.ClipStyleCode):
 			validator.addError("productIds", "%s has clip style %s, but this rule is for clip style %s.",
 				product.PartNumber, product.ClipStyleCode, rule.ClipStyleCode)
