@@ -2,6 +2,7 @@ package console
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 )
 
@@ -14,4 +15,26 @@ func TestCrossSitePostIsRefused(t *testing.T) {
 
 	assertEqual(t, page.Status, http.StatusForbidden)
 	assertEqual(t, page.getText("h1"), "That request came from another site")
+}
+
+func TestUnknownPathOrRecordShowsTheNotFoundPage(t *testing.T) {
+	client := startServer(t).signIn()
+
+	for _, path := range []string{"/unknown", "/products/edit?id=unknown", "/contacts/delete?id=%FF", "/fitment/new?from=unknown"} {
+		page := client.get(path)
+
+		assertEqual(t, page.Status, http.StatusNotFound)
+		assertEqual(t, page.getText("main h1"), "We can’t find that page")
+	}
+}
+
+func TestDatabaseErrorShowsTheErrorPageWithoutItsCause(t *testing.T) {
+	server := startServer(t)
+	server.db.MustExec("RENAME TABLE contacts TO renamed_contacts")
+
+	page := server.signIn().get("/contacts")
+
+	assertEqual(t, page.Status, http.StatusInternalServerError)
+	assertEqual(t, page.getText("main h1"), "Something went wrong on our side")
+	assertEqual(t, strings.Contains(page.getText("main"), "contacts"), false)
 }

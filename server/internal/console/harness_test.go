@@ -18,6 +18,7 @@ import (
 
 	"rimwise/server/internal/account/accounttest"
 	"rimwise/server/internal/images/imagestest"
+	"rimwise/server/internal/importer"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
 )
@@ -62,6 +63,8 @@ func startServer(t *testing.T, configure ...func(*Dependencies)) *testServer {
 		Logger:    slog.New(slog.NewTextHandler(t.Output(), nil)),
 		PublicURL: &url.URL{Scheme: "http", Host: server.Listener.Addr().String()},
 	}
+	dependencies.Imports = importer.NewJobRunner(mysql.NewImportJobStore(db), dependencies.Catalog, dependencies.Logger)
+	t.Cleanup(dependencies.Imports.Close)
 	for _, apply := range configure {
 		apply(&dependencies)
 	}

@@ -10,7 +10,7 @@ import (
 	"rimwise/server/internal/catalog"
 )
 
-const recentRevisionLimit = 6
+const recentRevisionLimit = 4
 
 type overviewPage struct {
 	Version      catalog.Version

@@ -2,6 +2,7 @@ package console
 
 import (
 	"net/http"
+	"strings"
 
 	"rimwise/server/internal/catalog"
 )
@@ -26,7 +27,7 @@ type productRow struct {
 	Icon          string
 	LineLabel     string
 	CategoryLabel string
-	StampedWeight string
+	WeightLabel   string
 }
 
 func (c *Console) showProductList(w http.ResponseWriter, r *http.Request) {
@@ -54,9 +55,19 @@ func (c *Console) showProductList(w http.ResponseWriter, r *http.Request) {
 			Icon:          categoryIcons[product.Category],
 			LineLabel:     getLabel(lines, product.Line),
 			CategoryLabel: getLabel(categoryOptions, product.Category),
-			StampedWeight: formatStampedWeight(product),
+			WeightLabel:   formatWeightLabel(product),
 		})
 	}
 	options := fieldOptions{"line": lines, "category": categoryOptions, "issue": productIssueOptions}
 	c.render(w, r, http.StatusOK, "product_list", newListPage(r, productSection, rows, options))
+}
+
+// formatWeightLabel pads ounces to two decimals, as they are stamped: "0.50 oz", "0.125 oz", "25 g".
+func formatWeightLabel(product catalog.Product) string {
+	weight := formatStampedWeight(product)
+	if product.NominalUnit == catalog.UnitOunce {
+		whole, fraction, _ := strings.Cut(weight, ".")
+		weight = whole + "." + fraction + strings.Repeat("0", max(2-len(fraction), 0))
+	}
+	return weight + " " + string(product.NominalUnit)
 }

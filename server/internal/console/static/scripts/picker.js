@@ -9,6 +9,7 @@ for (const picker of document.querySelectorAll('[data-picker]')) {
 
   const loadResults = createFragmentLoader(results, () => {
     for (const { value } of selection.querySelectorAll(':checked')) findCheckbox(results, value)?.closest('li').remove();
+    results.scrollIntoView({ block: 'nearest' });
   });
 
   searchInput.addEventListener('input', () => {

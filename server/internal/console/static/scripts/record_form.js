@@ -1,38 +1,42 @@
 // Keeps what an editor typed: asks before leaving with unsaved changes, and submits only when the server can accept it.
 import { fetchText } from './lib/request.js';
 
+const SESSION_CHECK_TIMEOUT_MS = 10_000;
+
 function serializeForm(form) {
   return new URLSearchParams(new FormData(form)).toString();
+}
+
+/** Returns the reason why the form cannot be saved now, or an empty string. */
+async function findSaveError(form) {
+  if (form.querySelector('[aria-busy="true"]')) return 'A picture is still uploading. Save again when it appears.';
+  try {
+    await fetchText('/console/session', { signal: AbortSignal.timeout(SESSION_CHECK_TIMEOUT_MS) });
+    return '';
+  } catch (error) {
+    return `Not saved yet. ${error.message}`;
+  }
 }
 
 for (const form of document.querySelectorAll('[data-record-form]')) {
   const errorMessage = form.querySelector('[data-save-error]');
   const savedState = 'unsaved' in form.dataset ? null : serializeForm(form);
+  // True from a successful check until the navigation that submits the form starts.
   let isSubmitting = false;
 
   window.addEventListener('beforeunload', event => {
     if (!isSubmitting && serializeForm(form) !== savedState) event.preventDefault();
+    isSubmitting = false;
   });
-  // A page restored from the back-forward cache keeps its script state.
-  window.addEventListener('pageshow', () => (isSubmitting = false));
 
   form.addEventListener('submit', async event => {
+    if (isSubmitting) return;
     event.preventDefault();
-    if (isSubmitting || form.ariaBusy) return;
-    if (form.querySelector('[aria-busy="true"]')) {
-      errorMessage.textContent = 'A picture is still uploading. Save again when it appears.';
-      return;
-    }
-    errorMessage.textContent = '';
+    if (form.ariaBusy) return;
     form.ariaBusy = 'true';
-    try {
-      await fetchText('/console/session');
-      isSubmitting = true;
-      form.submit();
-    } catch (error) {
-      errorMessage.textContent = `Not saved yet. ${error.message}`;
-    } finally {
-      form.ariaBusy = null;
-    }
+    errorMessage.textContent = await findSaveError(form);
+    form.ariaBusy = null;
+    isSubmitting = !errorMessage.textContent;
+    if (isSubmitting) form.requestSubmit();
   });
 }

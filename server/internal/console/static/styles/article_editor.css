@@ -41,7 +41,8 @@
   flex-direction: column;
   justify-self: center;
   width: min(100%, 376px);
-  height: min(760px, 100dvh - 104px);
+  height: min(760px, 100dvh - 196px);
+  min-height: 420px;
   overflow: hidden;
   border: 8px solid light-dark(#161a1d, #313840);
   border-radius: 36px;

@@ -103,7 +103,7 @@ code {
 }
 
 :focus-visible {
-  outline: 2px solid var(--primary-text);
+  outline: 2px solid var(--text);
   outline-offset: 2px;
 }
 

@@ -29,6 +29,7 @@
 .stat {
   display: grid;
   gap: 2px;
+  align-content: space-between;
   padding: 16px 20px;
   color: var(--text-muted);
   text-decoration: none;
@@ -114,6 +115,7 @@ a.stat:hover {
 .empty-state p,
 .error-card p {
   max-width: 420px;
+  text-wrap: balance;
   color: var(--text-muted);
 }
 

@@ -51,24 +51,16 @@ input[readonly] {
 
 ::placeholder {
   color: var(--text-muted);
-  opacity: 0.85;
+  opacity: 1;
 }
 
 textarea {
   resize: vertical;
 }
 
-/* Two gradients draw the arrow, which an image could not do in the current text colour. */
 select {
   padding-right: 32px;
-  background-image:
-    linear-gradient(45deg, transparent 50%, var(--text-muted) 50%),
-    linear-gradient(135deg, var(--text-muted) 50%, transparent 50%);
-  background-position:
-    right 17px center,
-    right 12px center;
-  background-size: 5px 5px;
-  background-repeat: no-repeat;
+  background: var(--background) url('../chevron.svg') right 8px center / 18px no-repeat;
   text-overflow: ellipsis;
   appearance: none;
 }
@@ -98,6 +90,7 @@ input[type='file'] {
 .field [aria-invalid='true'],
 .choice:has([aria-invalid='true']) {
   border-color: var(--primary-text);
+  outline-color: var(--primary-text);
 }
 
 .field-messages {
@@ -159,39 +152,6 @@ input[type='file'] {
   border-color: var(--primary);
   background: var(--primary-subtle);
   color: var(--primary-text);
-}
-
-.action-bar {
-  position: sticky;
-  bottom: 12px;
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
-  align-items: center;
-  padding: 10px 12px;
-  border: 1px solid var(--border);
-  border-radius: var(--radius-card);
-  background: var(--card);
-  box-shadow: var(--shadow-raised);
-}
-
-.action-bar-error {
-  flex: 1 1 240px;
-  padding-inline: 8px;
-  color: var(--primary-text);
-  font-weight: 500;
-  text-align: right;
-}
-
-.action-bar-error:empty,
-.action-bar-hint:has(+ :not(:empty)) {
-  display: none;
-}
-
-.action-bar-hint {
-  margin-inline: auto 8px;
-  color: var(--text-muted);
-  font-size: 0.8125rem;
 }
 
 progress {

@@ -24,7 +24,7 @@
 }
 
 .skip-link:not(:focus) {
-  translate: 0 -80px;
+  clip-path: inset(50%);
 }
 
 .brand {
@@ -69,11 +69,15 @@
 
 .sidebar nav {
   display: grid;
-  gap: 2px;
+  gap: 1px;
+  margin: -4px;
+  padding: 4px;
+  overflow-y: auto;
+  scrollbar-width: thin;
 }
 
 .sidebar h2 {
-  padding: 16px 12px 4px;
+  padding: 14px 12px 4px;
   color: var(--text-muted);
   font-size: 0.75rem;
   letter-spacing: 0;
@@ -83,7 +87,7 @@
   display: flex;
   gap: 10px;
   align-items: center;
-  min-height: calc(var(--control-height) - 2px);
+  min-height: calc(var(--control-height) - 4px);
   padding-inline: 12px;
   border-radius: 10px;
   color: inherit;
@@ -207,6 +211,10 @@
 
   .main {
     padding: 20px 16px 32px;
+  }
+
+  .page-header .button {
+    flex: 1;
   }
 
   .top-bar {

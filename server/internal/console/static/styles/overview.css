@@ -3,6 +3,7 @@
   gap: 6px;
   align-items: center;
   padding: 6px 10px;
+  border: 1px solid color-mix(in srgb, currentColor 22%, transparent);
   font-size: 0.8125rem;
 }
 
@@ -176,5 +177,9 @@
 
   .vehicle-form .button {
     margin-top: 4px;
+  }
+
+  .hero-art {
+    display: none;
   }
 }

@@ -8,6 +8,40 @@
   .columns-short-long {
     grid-template-columns: minmax(0, 1fr);
   }
+
+  .action-bar-hint {
+    display: none;
+  }
+}
+
+.action-bar {
+  position: sticky;
+  bottom: 0;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  align-items: center;
+  padding-block: 14px;
+  border-top: 1px solid var(--border);
+  background: var(--canvas);
+}
+
+.action-bar-error {
+  flex: 1 1 240px;
+  color: var(--primary-text);
+  font-weight: 500;
+  text-align: right;
+}
+
+.action-bar-error:empty,
+.action-bar-hint:has(+ :not(:empty)) {
+  display: none;
+}
+
+.action-bar-hint {
+  margin-left: auto;
+  color: var(--text-muted);
+  font-size: 0.8125rem;
 }
 
 .conflict > .notice {
@@ -31,6 +65,19 @@
   max-height: 12em;
   overflow-y: auto;
   white-space: pre-wrap;
+}
+
+.referrers {
+  display: grid;
+  gap: 6px;
+  margin: 0;
+  padding: 12px 16px 12px 34px;
+  border-radius: var(--radius-control);
+  background: var(--surface);
+}
+
+.referrers li::first-letter {
+  text-transform: uppercase;
 }
 
 .picker-list {
@@ -124,7 +171,7 @@
 }
 
 .upload-button:has(:focus-visible) {
-  outline: 2px solid var(--primary-text);
+  outline: 2px solid var(--text);
   outline-offset: 2px;
 }
 

@@ -7,14 +7,21 @@
 }
 
 .toolbar select {
-  flex: 0 1 auto;
+  flex: 1 1 auto;
   width: auto;
   max-width: 100%;
 }
 
+.toolbar .search-box {
+  flex: 99 1 200px;
+}
+
 .search-box {
   position: relative;
-  flex: 1 1 220px;
+}
+
+.search-box ::-webkit-search-cancel-button {
+  filter: grayscale(1);
 }
 
 .search-box > .icon {
@@ -31,6 +38,7 @@
 .table-scroll {
   position: relative;
   overflow-x: auto;
+  container-type: inline-size;
 }
 
 .table {
@@ -153,8 +161,26 @@ tr:has(.row-link):hover {
   font-size: 0.8125rem;
 }
 
-@media (width < 700px) {
+@container (width < 800px) {
+  .cell-tertiary {
+    display: none;
+  }
+}
+
+@container (width < 560px) {
   .cell-secondary {
     display: none;
+  }
+
+  .table :is(th, td) {
+    padding-inline: 6px;
+  }
+
+  .table tr > :first-child {
+    padding-left: 12px;
+  }
+
+  .table tr > :last-child {
+    padding-right: 12px;
   }
 }

@@ -19,7 +19,7 @@
           <button class="button button-small" type="button" data-prefix="[" data-suffix="](https://)">Link</button>
           {{template "uploadButton" "Picture"}}
         </div>
-        <textarea {{template "fieldAttributes" dict "form" .Form "name" "bodyMarkdown"}} rows="19">
+        <textarea {{template "fieldAttributes" dict "form" .Form "name" "bodyMarkdown"}} rows="14">
 {{.Form.Get "bodyMarkdown"}}</textarea>
       </div>
       <div class="field-messages"><p class="field-error" role="alert" data-upload-error></p></div>

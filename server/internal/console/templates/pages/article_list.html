@@ -3,16 +3,16 @@
 {{define "content"}}{{template "recordList" .}}{{end}}
 {{define "subtitle"}}{{if eq .Section.Noun "policy"}}Your terms on ordering, returns and warranty{{else}}Guidance on choosing and fitting weights{{end}}, readable offline in the app.{{end}}
 {{define "actions"}}{{template "addRecordButton" .Section}}{{end}}
-{{define "search"}}{{template "searchBox" dict "form" .Form "label" "Title or tag"}}{{end}}
+{{define "search"}}{{template "searchBox" dict "form" .Form "label" "Title, text or tag"}}{{end}}
 
 {{define "table"}}
-<thead><tr><th>Title</th><th class="cell-secondary">Tags</th><th class="cell-end">Updated</th></tr></thead>
+<thead><tr><th>Title</th><th class="cell-tertiary">Tags</th><th class="cell-end cell-secondary">Updated</th></tr></thead>
 <tbody>
   {{range .Items}}
   <tr>
     <td><a class="row-link" href="/console{{$.Section.Path}}/edit?id={{.ID}}">{{.Title}}</a></td>
-    <td class="cell-secondary">{{range .Tags}}<span class="badge">{{.}}</span> {{end}}</td>
-    <td class="cell-end muted">{{template "timestamp" .UpdatedAt}}</td>
+    <td class="cell-tertiary">{{range .Tags}}<span class="badge">{{.}}</span> {{end}}</td>
+    <td class="cell-end cell-secondary muted">{{template "timestamp" .UpdatedAt}}</td>
   </tr>
   {{end}}
 </tbody>

@@ -10,8 +10,8 @@
   {{template "textField" dict "form" .Form "name" "name" "label" "Role" "hint" "A role such as “Regional sales” stays right when people change jobs."}}
   {{template "textField" dict "form" .Form "name" "region" "label" "Region" "optional" true}}
   <div class="columns">
-    {{template "textField" dict "form" .Form "name" "email" "label" "Email" "type" "email" "hint" "Shops can send orders to this address."}}
-    {{template "textField" dict "form" .Form "name" "phone" "label" "Phone" "type" "tel" "hint" "Shops can call it from the app."}}
+    {{template "textField" dict "form" .Form "name" "email" "label" "Email" "type" "email" "optional" true "hint" "Shops can send orders to this address."}}
+    {{template "textField" dict "form" .Form "name" "phone" "label" "Phone" "type" "tel" "optional" true "hint" "Shops can call it from the app."}}
   </div>
 </section>
 {{end}}

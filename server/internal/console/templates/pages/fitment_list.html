@@ -17,7 +17,7 @@
 <thead>
   <tr>
     <th>Vehicle</th><th>Years</th><th>Rim</th><th>Clip style</th>
-    <th class="cell-secondary">Tape</th><th class="cell-secondary">Products</th>
+    <th class="cell-secondary">Tape</th><th class="cell-tertiary">Products</th>
   </tr>
 </thead>
 <tbody>
@@ -31,7 +31,7 @@
     <td>{{getRimTypeLabel .RimType}}</td>
     <td><span class="badge badge-code">{{.ClipStyleCode}}</span></td>
     <td class="cell-secondary">{{if .TapeRecommended}}<span class="badge badge-success">Recommended</span>{{end}}</td>
-    <td class="cell-secondary">{{with .ProductIDs}}{{formatCount (len .) "specific product" "specific products"}}{{else}}<span class="muted">By clip style</span>{{end}}</td>
+    <td class="cell-tertiary">{{with .ProductIDs}}{{formatCount (len .) "specific product" "specific products"}}{{else}}<span class="muted">By clip style</span>{{end}}</td>
   </tr>
   {{end}}
 </tbody>

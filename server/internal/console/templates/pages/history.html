@@ -5,12 +5,12 @@
 {{define "search"}}{{template "searchBox" dict "form" .Form "label" "Change or editor"}}{{end}}
 
 {{define "table"}}
-<thead><tr><th>Change</th><th class="cell-end">When</th><th class="cell-end cell-secondary">Version</th></tr></thead>
+<thead><tr><th>Change</th><th>When</th><th class="cell-end cell-secondary">Version</th></tr></thead>
 <tbody>
   {{range .Items}}
   <tr>
     <td>{{.Summary}}<span class="cell-detail">{{.Editor}}</span></td>
-    <td class="cell-end muted">{{template "timestamp" .CreatedAt}}</td>
+    <td class="muted">{{template "timestamp" .CreatedAt}}</td>
     <td class="cell-end cell-secondary">{{formatNumber .Number}}</td>
   </tr>
   {{end}}

@@ -17,8 +17,8 @@
 {{define "table"}}
 <thead>
   <tr>
-    <th>Product</th><th class="cell-secondary">Line</th><th class="cell-secondary">Category</th><th class="cell-secondary">Clip style</th>
-    <th class="cell-end cell-secondary">Weight</th><th class="cell-end cell-secondary">Per box</th><th class="cell-end">Status</th>
+    <th>Product</th><th class="cell-secondary">Line</th><th class="cell-tertiary">Category</th><th class="cell-secondary">Clip style</th>
+    <th class="cell-end cell-secondary">Weight</th><th class="cell-end cell-tertiary">Per box</th><th class="cell-end">Status</th>
   </tr>
 </thead>
 <tbody>
@@ -31,10 +31,10 @@
       </div>
     </td>
     <td class="cell-secondary">{{.LineLabel}}</td>
-    <td class="cell-secondary cell-nowrap">{{.CategoryLabel}}</td>
+    <td class="cell-tertiary cell-nowrap">{{.CategoryLabel}}</td>
     <td class="cell-secondary">{{with .ClipStyleCode}}<span class="badge badge-code">{{.}}</span>{{end}}</td>
-    <td class="cell-end cell-secondary">{{.StampedWeight}} {{.NominalUnit}}</td>
-    <td class="cell-end cell-secondary">{{formatNumber .BoxQty}}</td>
+    <td class="cell-end cell-secondary">{{.WeightLabel}}</td>
+    <td class="cell-end cell-tertiary">{{formatNumber .BoxQty}}</td>
     <td class="cell-end">
       {{if not .Active}}<span class="badge">Discontinued</span>
       {{else if not .Barcodes}}<span class="badge badge-warning">No barcode</span>

@@ -1,8 +1,9 @@
 {{template "layout" .}}
 {{define "title"}}{{if .Usages}}This {{.Section.Noun}} is in use{{else}}Delete this {{.Section.Noun}}?{{end}}{{end}}
 {{define "breadcrumb"}}{{template "backLink" dict "href" (print "/console" .Section.Path) "label" .Section.Title}}{{end}}
+{{define "pageWidth"}}main-narrow{{end}}
 {{define "content"}}
-<form class="card card-body stack narrow" method="post" action="/console{{.Section.Path}}/delete?id={{.ID}}">
+<form class="card card-body stack" method="post" action="/console{{.Section.Path}}/delete?id={{.ID}}">
   <input type="hidden" name="version" value="{{.Version}}">
   <h2>{{.Title}}</h2>
   {{if .IsStale}}

@@ -22,7 +22,7 @@
   {{block "fields" .}}{{end}}
   <div class="action-bar">
     <button class="button button-primary">{{if or .ID .Section.IsSingleton}}Save changes{{else}}Add {{.Section.Noun}}{{end}}</button>
-    {{if not .Section.IsSingleton}}<a class="button button-quiet" href="/console{{.Section.Path}}">Cancel</a>{{end}}
+    {{if not .Section.IsSingleton}}<a class="button button-quiet" href="/console{{.Section.Path}}" data-list-link>Cancel</a>{{end}}
     <p class="action-bar-hint">Saving publishes to every phone.</p>
     <p class="action-bar-error" role="alert" data-save-error></p>
   </div>

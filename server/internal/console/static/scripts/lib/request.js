@@ -14,7 +14,7 @@ export async function fetchText(url, options) {
   } catch (cause) {
     throw new Error(MESSAGES.unreachable, { cause });
   }
-  if (response.type === 'opaqueredirect') throw new Error(MESSAGES.signedOut);
+  if (response.type === 'opaqueredirect' || response.status === 401) throw new Error(MESSAGES.signedOut);
   if (response.ok) return body;
   throw new Error(response.headers.get('Content-Type')?.startsWith('text/plain') ? body : MESSAGES.failed);
 }
