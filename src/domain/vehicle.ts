@@ -6,8 +6,9 @@ export interface Vehicle {
   vin?: string;
 }
 
-export interface RecentVehicle extends Vehicle {
+export interface RecentVehicle {
   id: string;
+  vehicle: Vehicle;
   lookedUpAt: string;
 }
 

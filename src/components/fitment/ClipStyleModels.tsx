@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useClipStyleModels } from '../../hooks/useFitment';
+import { Button, ListCard, ListRow, Section, Text } from '../ui';
+
+const COLLAPSED_MAKE_COUNT = 3;
+
+/** The vehicles whose rules name a clip style; renders nothing without any. */
+export function ClipStyleModels({ code }: { code: string }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const makes = useClipStyleModels(code).data ?? [];
+  if (makes.length === 0) {
+    return null;
+  }
+  const shownMakes = isExpanded ? makes : makes.slice(0, COLLAPSED_MAKE_COUNT);
+  return (
+    <Section title={t('fitment.guide.vehicles')}>
+      <Text variant="caption" color="textMuted">
+        {t('fitment.guide.vehiclesHint')}
+      </Text>
+      <ListCard>
+        {shownMakes.map(({ make, models }) => (
+          <ListRow key={make} title={make} subtitle={models.join(', ')} />
+        ))}
+        {shownMakes.length < makes.length && (
+          <Button
+            variant="text"
+            label={t('fitment.guide.allMakes', { count: makes.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}

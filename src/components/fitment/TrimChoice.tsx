@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OTHER_TRIM, type Fitment } from '../../domain/fitment';
+import { spacing } from '../../theme';
+import { Chip, Section } from '../ui';
+
+interface TrimChoiceProps {
+  fitment: Fitment;
+  onSelect: (trim: string) => void;
+}
+
+/** Offers the trims that have rules of their own; renders nothing without any. */
+export function TrimChoice({ fitment, onSelect }: TrimChoiceProps) {
+  const { t } = useTranslation();
+  if (fitment.trims.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('fitment.trim.title')}>
+      <View style={styles.chips}>
+        {[...fitment.trims, OTHER_TRIM].map(trim => (
+          <Chip
+            key={trim}
+            label={trim === OTHER_TRIM ? t('fitment.trim.other') : trim}
+            isSelected={trim === fitment.resolvedTrim}
+            onPress={() => trim !== fitment.resolvedTrim && onSelect(trim)}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

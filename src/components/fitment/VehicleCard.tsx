@@ -1,0 +1,69 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OTHER_TRIM } from '../../domain/fitment';
+import { formatVehicleName, type Vehicle } from '../../domain/vehicle';
+import { artworkColors, radius, sizes, spacing, useTheme } from '../../theme';
+import { WheelDrawing } from '../illustrations/WheelDrawing';
+import { Text } from '../ui';
+
+const VIN_SERIAL_LENGTH = 6;
+
+interface VehicleCardProps {
+  vehicle: Vehicle;
+  /** Follows the trim and the VIN on the second line. */
+  caption?: string;
+  /** Replaces the wheel drawing, in a list row. */
+  trailing?: ReactNode;
+}
+
+export function VehicleCard({ vehicle, caption, trailing }: VehicleCardProps) {
+  const { colors } = useTheme();
+  const details = useVehicleDetails(vehicle, caption);
+  return (
+    <LinearGradient
+      colors={[colors.vehicleGradientStart, colors.vehicleGradientEnd]}
+      style={styles.card}
+    >
+      <View style={styles.text}>
+        <Text variant={trailing ? 'subtitle' : 'heading'}>
+          {formatVehicleName(vehicle)}
+        </Text>
+        {details ? (
+          <Text variant="caption" color="textMuted">
+            {details}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ?? (
+        <WheelDrawing size={sizes.button} color={artworkColors.flange} />
+      )}
+    </LinearGradient>
+  );
+}
+
+export function useVehicleDetails({ trim, vin }: Vehicle, caption?: string) {
+  const { t } = useTranslation();
+  return [
+    trim === OTHER_TRIM ? t('fitment.trim.other') : trim,
+    vin && t('fitment.vinEnding', { ending: vin.slice(-VIN_SERIAL_LENGTH) }),
+    caption,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md + spacing.xxs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    borderRadius: radius.tile,
+  },
+  text: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,105 @@
+import type { BarcodeType } from 'expo-camera';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CatalogGate } from '../../components/catalog/CatalogGate';
+import { ScannedLines } from '../../components/scanner/ScannedLines';
+import { ScannerView } from '../../components/scanner/ScannerView';
+import { UnknownCodeNotice } from '../../components/scanner/UnknownCodeNotice';
+import {
+  Button,
+  Screen,
+  useDialog,
+  useIsOverlayOpen,
+} from '../../components/ui';
+import { MAX_FREE_TEXT_LENGTH } from '../../domain/orderLine';
+import { useCatalogStatus } from '../../hooks/useCatalogStatus';
+import { useProductScanner } from '../../hooks/useProductScanner';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+
+const barcodeTypes: BarcodeType[] = ['ean13', 'upc_a', 'code128'];
+
+export function ProductScannerScreen({
+  navigation,
+}: ScreenProps<'ProductScanner'>) {
+  const { t } = useTranslation();
+  const { askForText } = useDialog();
+  const isOverlayOpen = useIsOverlayOpen();
+  const hasCatalog = Boolean(useCatalogStatus().data);
+  const scanner = useProductScanner();
+  const title = t('scanner.product.title');
+
+  async function askForCode() {
+    const text = await askForText({
+      title: t('scanner.product.manualEntry'),
+      confirmLabel: t('scanner.product.confirmCode'),
+      field: {
+        label: t('scanner.product.codeLabel'),
+        autoCapitalize: 'characters',
+        autoCorrect: false,
+        maxLength: MAX_FREE_TEXT_LENGTH,
+      },
+      validate: code =>
+        code.trim() ? undefined : t('scanner.product.codeRequired'),
+    });
+    if (text !== null) {
+      await scanner.addTypedCode(text);
+    }
+  }
+
+  // Without a catalog, every code would be "Not in catalog".
+  if (!hasCatalog) {
+    return (
+      <Screen title={title}>
+        <CatalogGate>{null}</CatalogGate>
+      </Screen>
+    );
+  }
+  const hasScanned = scanner.scannedLineIds.length > 0;
+  return (
+    <ScannerView
+      title={title}
+      hint={t(
+        hasScanned ? 'scanner.product.repeatHint' : 'scanner.product.hint',
+      )}
+      purpose={t('scanner.product.purpose')}
+      barcodeTypes={barcodeTypes}
+      onRead={payload =>
+        scanner.handleCameraRead(
+          payload,
+          isOverlayOpen || !navigation.isFocused(),
+        )
+      }
+    >
+      {scanner.unknownCode === undefined ? (
+        <ScannedLines lineIds={scanner.scannedLineIds} />
+      ) : (
+        <UnknownCodeNotice
+          code={scanner.unknownCode}
+          onAdd={scanner.addUnknownCode}
+          onDismiss={scanner.dismissUnknownCode}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button
+          variant="outlined"
+          icon="keyboard-outline"
+          label={t('scanner.product.manualEntry')}
+          onPress={askForCode}
+          style={styles.action}
+        />
+        <Button
+          label={t('common.done')}
+          onPress={() => navigation.goBack()}
+          style={styles.action}
+        />
+      </View>
+    </ScannerView>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});
