@@ -2,11 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { LabelSheetView } from '../../components/labels/LabelSheetView';
-import { Button, QueryView, Screen, ScrollBody, StateMessage } from '../../components/ui';
+import {
+  Button,
+  QueryView,
+  Screen,
+  ScrollBody,
+  StateMessage,
+} from '../../components/ui';
 import { useBinLabels } from '../../hooks/useBinLabels';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function BinLabelsScreen({ route, navigation }: ScreenProps<'BinLabels'>) {
+export function BinLabelsScreen({
+  route,
+  navigation,
+}: ScreenProps<'BinLabels'>) {
   const { t } = useTranslation();
   const { title, productIds } = route.params;
   const query = useBinLabels(productIds);
@@ -28,7 +37,10 @@ export function BinLabelsScreen({ route, navigation }: ScreenProps<'BinLabels'>)
                   title={t('labels.empty.title')}
                   message={t('labels.empty.message')}
                 >
-                  <Button label={t('labels.empty.action')} onPress={navigation.goBack} />
+                  <Button
+                    label={t('labels.empty.action')}
+                    onPress={navigation.goBack}
+                  />
                 </StateMessage>
               </ScrollBody>
             )
