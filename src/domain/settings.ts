@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+export const settingsStorageKey = 'rimwise.settings';
+
 /** A missing or damaged field falls back to its default and leaves the others intact. */
 const settingsSchema = v.object({
   unit: v.fallback(v.picklist(['oz', 'g']), 'oz'),

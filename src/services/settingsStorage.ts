@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { parseSettings, type Settings } from '../domain/settings';
-
-export const settingsStorageKey = 'rimwise.settings';
+import {
+  parseSettings,
+  settingsStorageKey,
+  type Settings,
+} from '../domain/settings';
 
 export async function loadSettings(): Promise<Settings> {
   // Unreadable settings must not lock the user out of the order pad.

@@ -84,7 +84,8 @@ export const artworkColors = {
   tapeEdge: '#2a6aa8',
   carton: '#d9b384',
   cartonShade: '#bf9664',
-  cartonLabel: '#ffffff',
+  paper: '#ffffff',
+  print: '#000000',
   flange: '#9aa3b5',
   groundShadow: 'rgba(10, 12, 14, 0.09)',
 };

@@ -15,6 +15,27 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-camera', () => require('../fakes/fakeCamera').expoCameraMock);
+jest.mock(
+  'expo-clipboard',
+  () => require('../fakes/fakeMailModules').expoClipboardMock,
+);
+jest.mock(
+  'expo-file-system',
+  () => require('../fakes/fakeMailModules').expoFileSystemMock,
+);
+jest.mock(
+  'expo-mail-composer',
+  () => require('../fakes/fakeMailModules').expoMailComposerMock,
+);
+jest.mock(
+  'expo-sharing',
+  () => require('../fakes/fakeMailModules').expoSharingMock,
+);
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(async () => undefined),
+  printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/labels.pdf' })),
+}));
 jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));

@@ -17,6 +17,8 @@ interface StepperProps {
   onStep: (delta: 1 | -1) => void;
   /** Called with a typed whole number from `min` to `max`. */
   onSet: (value: number) => void;
+  /** When given, the minus button becomes a remove button at `min`. */
+  onRemove?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,12 +33,14 @@ export function Stepper({
   max,
   onStep,
   onSet,
+  onRemove,
   style,
 }: StepperProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { askForText } = useDialog();
-  const canDecrease = value > min;
+  const isRemoving = onRemove !== undefined && value <= min;
+  const canDecrease = value > min || isRemoving;
 
   async function askForQuantity() {
     const text = await askForText({
@@ -64,13 +68,15 @@ export function Stepper({
   return (
     <View style={[styles.stepper, style]}>
       <Touchable
-        label={t('common.stepper.decrease', { subject })}
+        label={t(`common.stepper.${isRemoving ? 'remove' : 'decrease'}`, {
+          subject,
+        })}
         disabled={!canDecrease}
-        onPress={() => onStep(-1)}
+        onPress={() => (isRemoving ? onRemove() : onStep(-1))}
         style={[styles.step, !canDecrease && styles.disabledStep]}
       >
         <Icon
-          name="minus"
+          name={isRemoving ? 'trash-can-outline' : 'minus'}
           size={sizes.iconMedium}
           color={canDecrease ? 'onPrimary' : 'textDisabled'}
         />

@@ -25,6 +25,7 @@ export { Sheet } from './Sheet';
 export { Skeleton, SkeletonBlock, SkeletonList } from './Skeleton';
 export { StateMessage } from './StateMessage';
 export { Stepper } from './Stepper';
+export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { ToastProvider } from './ToastProvider';

@@ -1,0 +1,98 @@
+// Usage: npm run screenshots -- [--scene <regex>] [--variant <regex>]
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import type { Browser } from 'playwright-core';
+
+import { repositoryDirectory } from '../../dev/tools/paths';
+import { durations } from '../../src/theme/metrics';
+import { AppPage } from '../browser/AppPage';
+import { launchChromium } from '../browser/chromium';
+import { buildPreview, servePreview } from '../browser/preview';
+import type { Scene } from './scene';
+import { catalogScenes } from './scenes/catalog';
+import { fitmentScenes } from './scenes/fitment';
+import { knowledgeScenes } from './scenes/knowledge';
+import { orderScenes } from './scenes/order';
+import { settingsScenes } from './scenes/settings';
+
+const scenes = [
+  ...fitmentScenes,
+  ...catalogScenes,
+  ...orderScenes,
+  ...knowledgeScenes,
+  ...settingsScenes,
+];
+
+/** Every pair of colour scheme, width and language occurs in one variant. */
+const variants = [
+  { name: 'light-390-en', colorScheme: 'light', width: 390, language: 'en' },
+  { name: 'dark-390-es', colorScheme: 'dark', width: 390, language: 'es' },
+  { name: 'dark-320-en', colorScheme: 'dark', width: 320, language: 'en' },
+  { name: 'light-320-es', colorScheme: 'light', width: 320, language: 'es' },
+] as const;
+
+const outputDirectory = path.join(repositoryDirectory, 'screenshots');
+
+const { values: filters } = parseArgs({
+  options: {
+    scene: { type: 'string', default: '' },
+    variant: { type: 'string', default: '' },
+  },
+});
+
+async function captureScene(
+  browser: Browser,
+  previewUrl: string,
+  scene: Scene,
+  variant: (typeof variants)[number],
+) {
+  const app = await AppPage.open(browser, previewUrl, { ...scene, ...variant });
+  app.page.on('pageerror', error =>
+    console.error(`${scene.name}: ${error.stack}`),
+  );
+  async function capture(stateName: string) {
+    await app.page.waitForTimeout(2 * durations.transition);
+    await app.page.screenshot({
+      path: path.join(
+        outputDirectory,
+        variant.name,
+        `${scene.name}-${stateName}.png`,
+      ),
+    });
+  }
+  try {
+    await scene.run(app, capture);
+    console.log(`${variant.name} ${scene.name}`);
+  } catch (error) {
+    await capture('FAILED');
+    console.error(`${variant.name} ${scene.name} failed: ${error}`);
+    process.exitCode = 1;
+  } finally {
+    await app.close();
+  }
+}
+
+async function main() {
+  if (!process.env.PREVIEW_URL) {
+    await buildPreview();
+  }
+  const preview = await servePreview();
+  const browser = await launchChromium(['--use-fake-device-for-media-stream']);
+  try {
+    for (const scene of scenes.filter(({ name }) =>
+      name.match(filters.scene),
+    )) {
+      await Promise.all(
+        variants
+          .filter(({ name }) => name.match(filters.variant))
+          .map(variant => captureScene(browser, preview.url, scene, variant)),
+      );
+    }
+  } finally {
+    await browser.close();
+    preview.stop();
+  }
+}
+
+void main();
