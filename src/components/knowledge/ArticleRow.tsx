@@ -1,0 +1,67 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { useDependencies } from '../../context/DependenciesContext';
+import type { ArticleSummary } from '../../database/catalog/knowledgeRepository';
+import { createThemedStyles, radius, spacing, useIsCompact } from '../../theme';
+import { Icon, Text, Touchable } from '../ui';
+
+interface ArticleRowProps {
+  article: ArticleSummary;
+  onPress: () => void;
+}
+
+export function ArticleRow({ article, onPress }: ArticleRowProps) {
+  const styles = useStyles();
+  const isCompact = useIsCompact();
+  const { catalogApi } = useDependencies();
+  const { title, excerpt, kind, imageUrl } = article;
+  return (
+    <Touchable label={title} onPress={onPress} style={styles.row}>
+      <View style={[styles.cover, imageUrl && !isCompact && styles.wideCover]}>
+        <Icon
+          name={
+            kind === 'policy'
+              ? 'shield-check-outline'
+              : 'book-open-page-variant-outline'
+          }
+          color="primaryText"
+        />
+        {imageUrl && (
+          <Image
+            source={catalogApi.resolveImageUrl(imageUrl)}
+            recyclingKey={imageUrl}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {excerpt}
+        </Text>
+      </View>
+      <Icon name="chevron-right" color="textMuted" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  cover: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.primarySubtle,
+    overflow: 'hidden',
+  },
+  wideCover: { width: 96 },
+  text: { flex: 1, gap: spacing.xxs },
+}));

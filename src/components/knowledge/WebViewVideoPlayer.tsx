@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { WebView } from 'react-native-webview';
+
+import { isHttpsUrl } from '../../domain/links';
+import { VideoUnavailable } from './VideoUnavailable';
+
+export function WebViewVideoPlayer({ url }: { url: string }) {
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) {
+    return <VideoUnavailable onRetry={() => setHasFailed(false)} />;
+  }
+  return (
+    <WebView
+      source={{ uri: url }}
+      // WebView hands an origin outside this list to the system, so the list
+      // admits all of them and the handler below refuses what is not https.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={request => isHttpsUrl(request.url)}
+      setSupportMultipleWindows={false}
+      onError={() => setHasFailed(true)}
+      allowsInlineMediaPlayback
+      allowsFullscreenVideo
+      startInLoadingState
+    />
+  );
+}
