@@ -1,0 +1,48 @@
+import type { Scene } from '../scene';
+
+export const settingsScenes: Scene[] = [
+  {
+    name: 'settings',
+    async run(app, capture) {
+      const { t } = app;
+      await app.openTab('SettingsTab');
+      await capture('empty');
+      await app.fill(t('settings.shop.recipient'), 'orders@');
+      await app.fill(t('settings.shop.name'), 'Northside Tire');
+      await app.fill(t('settings.shop.accountNumber'), '40217');
+      await capture('invalid-recipient');
+      await app.press(t('settings.leadFree.title'), 'switch');
+      await capture('preferences');
+      await app.page.evaluate(() => rimwise.catalogApi.setUnreachable(true));
+      await app.press(t('settings.catalog.refresh'));
+      await app
+        .getControl(t('settings.history.clear'))
+        .scrollIntoViewIfNeeded();
+      await capture('refresh-failed');
+    },
+  },
+  {
+    name: 'storage',
+    prepare: ({ sqlDriver }) => {
+      sqlDriver.open = () => Promise.reject(new Error('disk I/O error'));
+    },
+    async run(app, capture) {
+      await app.waitForText(app.t('common.storageFailed.title'));
+      await capture('unavailable');
+    },
+  },
+  {
+    name: 'crash',
+    prepare: dependencies => {
+      dependencies.VideoPlayer = () => {
+        throw new Error('VideoPlayer failed to render');
+      };
+    },
+    async run(app, capture) {
+      await app.openTab('KnowledgeTab');
+      await app.press(/installing clip-on/i);
+      await app.press(app.t('knowledge.video.play'));
+      await capture('recovery');
+    },
+  },
+];
