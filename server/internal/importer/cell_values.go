@@ -21,13 +21,15 @@ var (
 	decimalPattern       = regexp.MustCompile(`^\+?(\d+[.,]?\d*|[.,]\d+)$`)
 	thousandsPattern     = regexp.MustCompile(`^\+?[1-9]\d{0,2}[.,]\d{3}$`)
 	groupedDigitsPattern = regexp.MustCompile(`^\d{1,3}([.,]\d{3}){2,}([.,]\d+)?$`)
+	spacedDigitsPattern  = regexp.MustCompile(`^\d{1,3}(\p{Zs}\d{3})+$`)
 	scientificPattern    = regexp.MustCompile(`\b\d([.,]\d+)?[eE]\+\d+$`)
 	datePattern          = regexp.MustCompile(
 		`^(\d\d?-` + monthNames + `(-\d+)?|` + monthNames + `-\d\d|\d\d?/\d\d?/\d{4}|(19|20)\d\d-[01]\d-[0-3]\d)$`)
 	decoratedGTINPattern = regexp.MustCompile(`^'?(\d{8,14})([.,]0+)?$`)
 	spacedGTINsPattern   = regexp.MustCompile(`^\d{8,}( +\d{8,})+$`)
 
-	errorValues = []string{"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!", "#SPILL!", "#CALC!", "#ERROR!"}
+	placeholders = []string{"", "-", "–", "—", "n/a", "none"}
+	errorValues  = []string{"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!", "#SPILL!", "#CALC!", "#ERROR!"}
 )
 
 // cellError explains to the editor why a cell cannot be read.
@@ -40,6 +42,15 @@ func (err cellError) Error() string {
 // newCellError returns a sentence that starts with the quoted cell.
 func newCellError(cell, predicate string) error {
 	return cellError(fmt.Sprintf("“%.80s” %s", cell, predicate))
+}
+
+// isPlaceholder reports whether cell is empty or holds what people type for "no value".
+func isPlaceholder(cell string) bool {
+	return containsFold(placeholders, cell)
+}
+
+func containsFold(values []string, text string) bool {
+	return slices.ContainsFunc(values, func(value string) bool { return strings.EqualFold(value, text) })
 }
 
 func checkErrorValue(cell string) error {
@@ -84,6 +95,9 @@ func parseInteger(cell string) (int, error) {
 	}
 	if integer, err := strconv.ParseInt(cell, 10, 32); err == nil {
 		return int(integer), nil
+	}
+	if spacedDigitsPattern.MatchString(cell) {
+		cell = strings.Join(strings.Fields(cell), "")
 	}
 	number, err := parseDecimal(cell, false)
 	if err != nil {
@@ -169,9 +183,10 @@ type enumeration[V ~string] struct {
 }
 
 func (values enumeration[V]) parse(cell string) (V, error) {
-	value, isKnown := values.valuesByKeyword[spreadsheet.NormalizeKeyword(cell)]
+	keyword := spreadsheet.NormalizeKeyword(cell)
+	value, isKnown := values.valuesByKeyword[keyword]
 	switch {
-	case isKnown:
+	case isKnown && (keyword != "" || cell == ""):
 		return value, nil
 	case cell == "":
 		return "", cellError("Enter " + values.choices + ".")

@@ -54,6 +54,18 @@ func newIdentifierColumn[T any](name string, width float64, getField func(*T) *s
 	return newParsedColumn(name, width, getField, formatText, parseIdentifier)
 }
 
+// acceptPlaceholders makes an optional column read "n/a" and the like as an empty cell.
+func (c column[T]) acceptPlaceholders() column[T] {
+	parse := c.parse
+	c.parse = func(record *T, cell string) error {
+		if isPlaceholder(cell) {
+			cell = ""
+		}
+		return parse(record, cell)
+	}
+	return c
+}
+
 func formatText[V ~string](value V) string {
 	return string(value)
 }

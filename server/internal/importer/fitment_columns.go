@@ -14,6 +14,8 @@ const (
 // ruleKeyColumnNames are required in a file without an id column. An absent trim column means no trim.
 var ruleKeyColumnNames = []string{"make", "model", "yearFrom", "yearTo", "rimType"}
 
+var everyTrimSpellings = []string{"all", "all trims", "any", "*"}
+
 type rule = catalog.FitmentRule
 
 func listFitmentColumns(stored *snapshot) []column[rule] {
@@ -23,13 +25,21 @@ func listFitmentColumns(stored *snapshot) []column[rule] {
 		newIdentifierColumn("model", 20, func(r *rule) *string { return &r.Model }),
 		newIntegerColumn("yearFrom", func(r *rule) *int { return &r.YearFrom }),
 		newIntegerColumn("yearTo", func(r *rule) *int { return &r.YearTo }),
-		newIdentifierColumn("trim", 16, func(r *rule) *string { return &r.Trim }),
+		newParsedColumn("trim", 16, func(r *rule) *string { return &r.Trim }, formatText, parseTrim).acceptPlaceholders(),
 		newParsedColumn("rimType", 10, func(r *rule) *catalog.RimType { return &r.RimType }, formatText, rimTypes.parse),
 		newTextColumn("clipStyleCode", 14, func(r *rule) *string { return &r.ClipStyleCode }),
 		newParsedColumn("tapeRecommended", 18, func(r *rule) *bool { return &r.TapeRecommended }, formatBoolean, parseBoolean),
-		newPartNumbersColumn(stored),
+		newPartNumbersColumn(stored).acceptPlaceholders(),
 		newTextColumn("note", 60, func(r *rule) *string { return &r.Note }),
 	}
+}
+
+// parseTrim reads "all" as no trim. As a trim's name it would match no vehicle.
+func parseTrim(cell string) (string, error) {
+	if containsFold(everyTrimSpellings, cell) {
+		return "", nil
+	}
+	return parseIdentifier(cell)
 }
 
 // newPartNumbersColumn converts between part numbers and product ids.

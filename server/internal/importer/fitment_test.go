@@ -62,6 +62,14 @@ func TestNewRuleCanTakeTheKeyThatAnotherRowVacates(t *testing.T) {
 	assertEqual(t, listStatuses(report), []catalog.Status{catalog.StatusAdded, catalog.StatusChanged})
 }
 
+func TestTrimCalledAllMeansNoTrim(t *testing.T) {
+	report := openSampleCatalog(t).previewLines(t, importer.Fitment, "trim,"+ruleHeader,
+		"All,Honda,Accord,2018,2025,alloy,FN",
+		"n/a,Honda,Accord,2018,2025,steel,P")
+
+	assertEqual(t, listStatuses(report), []catalog.Status{catalog.StatusUnchanged, catalog.StatusUnchanged})
+}
+
 func TestFitmentProblemsNameTheirCause(t *testing.T) {
 	sample := openSampleCatalog(t)
 	cases := map[string]struct {

@@ -65,16 +65,20 @@ func listProductColumns(manufacturer catalog.Manufacturer, usesDecimalPoint bool
 		newTextColumn("name", 40, func(row *productRow) *string { return &row.Name }),
 		newLineColumn(manufacturer),
 		newParsedColumn("category", 11, func(row *productRow) *catalog.Category { return &row.Category }, formatText, categories.parse),
-		newParsedColumn("material", 10, func(row *productRow) *catalog.Material { return &row.Material }, formatText, materials.parse),
-		newWeightColumn(usesDecimalPoint),
-		newParsedColumn(unitColumn, 6, func(row *productRow) *catalog.WeightUnit { return &row.NominalUnit }, formatText, units.parse),
+		newParsedColumn("material", 10, func(row *productRow) *catalog.Material { return &row.Material }, formatText, materials.parse).
+			acceptPlaceholders(),
+		newWeightColumn(usesDecimalPoint).acceptPlaceholders(),
+		newParsedColumn(unitColumn, 6, func(row *productRow) *catalog.WeightUnit { return &row.NominalUnit }, formatText, units.parse).
+			acceptPlaceholders(),
 		newIntegerColumn("boxQty", func(row *productRow) *int { return &row.BoxQty }),
-		newParsedColumn("rimTypes", 12, func(row *productRow) *[]catalog.RimType { return &row.RimTypes }, formatList, parseRimTypes),
-		newParsedColumn("barcodes", 32, func(row *productRow) *[]string { return &row.Barcodes }, formatList, parseBarcodes),
-		newTextColumn("clipStyleCode", 14, func(row *productRow) *string { return &row.ClipStyleCode }),
-		newTextColumn("series", 24, func(row *productRow) *string { return &row.Series }),
+		newParsedColumn("rimTypes", 12, func(row *productRow) *[]catalog.RimType { return &row.RimTypes }, formatList, parseRimTypes).
+			acceptPlaceholders(),
+		newParsedColumn("barcodes", 32, func(row *productRow) *[]string { return &row.Barcodes }, formatList, parseBarcodes).
+			acceptPlaceholders(),
+		newTextColumn("clipStyleCode", 14, func(row *productRow) *string { return &row.ClipStyleCode }).acceptPlaceholders(),
+		newTextColumn("series", 24, func(row *productRow) *string { return &row.Series }).acceptPlaceholders(),
 		newTextColumn("description", 60, func(row *productRow) *string { return &row.Description }),
-		newTextColumn("imageUrl", 30, func(row *productRow) *string { return &row.ImageURL }),
+		newTextColumn("imageUrl", 30, func(row *productRow) *string { return &row.ImageURL }).acceptPlaceholders(),
 		newActiveColumn(),
 	}
 }

@@ -57,7 +57,7 @@ func planProducts(table spreadsheet.Table, stored *snapshot) *plan {
 func (p *plan) checkUnit(table spreadsheet.Table, row spreadsheet.Row, current productRow, previous *productRow) {
 	weightIndex := findColumn(table, weightColumn)
 	switch {
-	case getCell(row, weightIndex) != "" && getCell(row, findColumn(table, unitColumn)) == "":
+	case !isPlaceholder(getCell(row, weightIndex)) && isPlaceholder(getCell(row, findColumn(table, unitColumn))):
 		p.addProblem(row.Number, unitColumn, "A weight needs a unit. Enter g or oz.")
 	case weightIndex < 0 && previous != nil && current.weight != nil && current.NominalUnit != previous.NominalUnit:
 		p.addProblem(row.Number, unitColumn, "To change the unit, add a weight column with the weight in that unit.")

@@ -85,6 +85,7 @@ func TestProductSpellingsMatchTheStoredValue(t *testing.T) {
 		"barcodes with spaces":    {"partNumber,barcodes", "AZ-MC125,040000000129 2100000001255"},
 		"TRUE":                    {"partNumber,active", "AZ-MC050,TRUE"},
 		"1":                       {"partNumber,active", "AZ-MC050,1"},
+		"placeholders":            {"partNumber,weight,unit,clipStyleCode,barcodes,series", "AZ-CHART,n/a,-,N/A,none,-"},
 		"empty material":          {"partNumber,material", "AZ-GAUGE,"},
 	}
 	for name, lines := range cases {
@@ -95,6 +96,12 @@ func TestProductSpellingsMatchTheStoredValue(t *testing.T) {
 			assertEqual(t, listStatuses(report), []catalog.Status{catalog.StatusUnchanged})
 		})
 	}
+}
+
+func TestSpaceGroupsThousands(t *testing.T) {
+	report := openSampleCatalog(t).previewLines(t, importer.Products, "partNumber;boxQty", "AZ-MC050;1\u00a0000")
+
+	assertEqual(t, report.Rows[0].Changes, []importer.CellChange{{ColumnName: "boxQty", Before: "25", After: "1000"}})
 }
 
 func TestProductProblemsNameTheirCause(t *testing.T) {

@@ -1,0 +1,140 @@
+package console
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"net/http"
+	"net/url"
+	"strings"
+	"testing"
+
+	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/spreadsheet"
+	"rimwise/server/internal/testserver"
+)
+
+const importedProductsCSV = "partNumber,name,line,category,boxQty,clipStyleCode,Price\nNEW-1,<b>New</b> clip,lineA,clip,25,ZZ,1\n"
+
+func (c *testClient) uploadProducts(content string) *testPage {
+	c.t.Helper()
+	return c.waitForImportJob(c.postFile("/import", url.Values{"kind": {"products"}}, "file", "products.csv", []byte(content)))
+}
+
+func (c *testClient) confirmImport(preview *testPage) *testPage {
+	c.t.Helper()
+	return c.waitForImportJob(c.post(preview.Path+"/apply", url.Values{"run": {preview.Find("[name=run]").AttrOr("value", "")}}))
+}
+
+// waitForImportJob reloads page for as long as it shows progress.
+func (c *testClient) waitForImportJob(page *testPage) *testPage {
+	c.t.Helper()
+	testserver.WaitUntil(c.t, func(context.Context) error {
+		if page.Find("progress").Length() == 0 {
+			return nil
+		}
+		page = c.get(page.Path)
+		return errors.New("import job is still running")
+	})
+	return page
+}
+
+func TestImportPreviewShowsTotalsRowsAndNewClipStyles(t *testing.T) {
+	page := startServer(t).signIn().uploadProducts(importedProductsCSV)
+
+	assertEqual(t, page.listTexts(".import-tabs a"), []string{"0 Changed", "1 Added", "0 Unchanged"})
+	assertEqual(t, page.listTexts("tbody td"), []string{"2", "NEW-1 · <b>New</b> clip"})
+	assertEqual(t, page.listTexts("#new-clip-styles li"), []string{"ZZ 1 product, first on row 2"})
+	assertEqual(t, page.listTexts("#ignored-columns code"), []string{"Price"})
+}
+
+func TestConfirmedImportIsPublishedUnderTheEditorsName(t *testing.T) {
+	server := startServer(t)
+	client := server.signInAs("importer@example.com")
+
+	page := client.confirmImport(client.uploadProducts(importedProductsCSV))
+
+	assertEqual(t, page.getText("#import-totals"), "1 added, 0 changed, 0 unchanged.")
+	revisions, err := server.Catalog.ListRevisions(t.Context(), catalog.PageQuery{Limit: 1})
+	requireNoError(t, err)
+	assertEqual(t, revisions.Items[0].Editor+": "+revisions.Items[0].Summary, "importer@example.com: Imported products from products.csv")
+}
+
+func TestStaleImportPreviewIsShownAgain(t *testing.T) {
+	client := startServer(t).signIn()
+	stalePreview := client.uploadProducts(importedProductsCSV)
+	client.confirmImport(client.uploadProducts(strings.Replace(importedProductsCSV, ",25,", ",50,", 1)))
+
+	page := client.confirmImport(stalePreview)
+
+	assertContains(t, page.getText(".notice-warning"), "The catalog changed after your preview")
+	assertEqual(t, page.getText(".import-change"), "boxQty 50 →becomes 25")
+}
+
+func TestImportProblemsAreListedByRowAndColumn(t *testing.T) {
+	page := startServer(t).signIn().uploadProducts(strings.Replace(importedProductsCSV, ",clip,", ",gadget,", 1))
+
+	assertEqual(t, page.listTexts("tbody td"), []string{"2", "category", "“gadget” isn’t clip, adhesive, tool or other."})
+	assertEqual(t, page.Find("form.action-bar").Length(), 0)
+}
+
+func TestRunningImportShowsItsProgress(t *testing.T) {
+	server := startServer(t)
+	client := server.signIn()
+	path := client.uploadProducts(importedProductsCSV).Path
+	server.db.MustExec("UPDATE import_jobs SET state = 'applying', progress_percent = 40, heartbeat_at = NOW()")
+
+	page := client.get(path)
+
+	assertEqual(t, page.Find("progress").AttrOr("value", ""), "40")
+	assertEqual(t, page.Find("meta[http-equiv=refresh]").Length(), 1)
+}
+
+func TestInterruptedImportCanBeCheckedAgain(t *testing.T) {
+	server := startServer(t)
+	client := server.signIn()
+	path := client.uploadProducts(importedProductsCSV).Path
+	server.db.MustExec("UPDATE import_jobs SET state = 'interrupted'")
+	action := client.get(path).Find("main form").AttrOr("action", "")
+
+	page := client.waitForImportJob(client.post(strings.TrimPrefix(action, BasePath), nil))
+
+	assertEqual(t, page.getText("h1"), "Review the import")
+}
+
+func TestImportUploadOverTheLimitIsRefused(t *testing.T) {
+	page := startServer(t).signIn().uploadProducts(strings.Repeat("a", spreadsheet.MaxFileBytes+1))
+
+	assertContains(t, page.getFieldError("file"), "larger than 20 MB")
+}
+
+func TestImportUploadWithoutAFileKeepsTheChoices(t *testing.T) {
+	page := startServer(t).signIn().postFile("/import", url.Values{"kind": {"fitment"}}, "file", "", nil)
+
+	assertEqual(t, page.getFieldError("file"), "Choose an Excel or CSV file.")
+	assertEqual(t, page.Find("[name=kind][checked]").AttrOr("value", ""), "fitment")
+}
+
+func TestUnknownImportJobSaysThatItExpired(t *testing.T) {
+	page := startServer(t).signIn().get("/import/jobs/unknown")
+
+	assertEqual(t, page.Status, http.StatusNotFound)
+	assertEqual(t, page.getText("h1"), "That upload has expired")
+}
+
+func TestDownloadedExportHasNothingToImport(t *testing.T) {
+	client := startServer(t).signIn()
+	client.confirmImport(client.uploadProducts(importedProductsCSV))
+
+	page := client.uploadProducts(string(client.get("/import/exports/products.xlsx").Body))
+
+	assertContains(t, page.getText(".notice-success"), "Nothing to import")
+}
+
+func TestImportTemplateDownloadsAsAHeaderRow(t *testing.T) {
+	page := startServer(t).signIn().get("/import/templates/fitment.csv")
+
+	assertEqual(t, page.Header.Get("Content-Disposition"), "attachment; filename=rimwise-fitment-template.csv")
+	assertEqual(t, string(bytes.TrimSpace(page.Body)),
+		"\ufeffid,make,model,yearFrom,yearTo,trim,rimType,clipStyleCode,tapeRecommended,partNumbers,note")
+}
