@@ -47,7 +47,7 @@ func (c *Console) inviteEditor(w http.ResponseWriter, r *http.Request) {
 		c.renderEditors(w, r, status, f)
 		return
 	}
-	c.redirectWithFlash(w, r, "/editors", "The invitation is on its way. This list shows whether it was sent.")
+	c.redirectWithFlash(w, r, "/editors", "Added to the list. Their status below shows whether the invitation was sent.")
 }
 
 // newEditorAction returns the handler of a button that applies action to the editor in the URL.

@@ -37,7 +37,7 @@ func (c *Console) mountAccountRoutes(router chi.Router) {
 	router.Post("/password", c.submitChangePassword)
 	router.Get("/editors", c.showEditors)
 	router.Post("/editors", c.inviteEditor)
-	router.Post("/editors/{id}/resend", c.newEditorAction(c.Accounts.ResendInvitation, "A new invitation is on its way."))
+	router.Post("/editors/{id}/resend", c.newEditorAction(c.Accounts.ResendInvitation, "New invitation requested. Their status below shows whether it was sent."))
 	router.Post("/editors/{id}/deactivate", c.newEditorAction(c.Accounts.DeactivateEditor, "The editor is deactivated and signed out everywhere."))
 	router.Post("/editors/{id}/reactivate", c.newEditorAction(c.Accounts.ReactivateEditor, "The editor is reactivated."))
 }

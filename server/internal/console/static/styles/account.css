@@ -14,8 +14,13 @@
 }
 
 .editor-table tbody th {
+  min-width: 12rem;
   font-weight: 600;
   overflow-wrap: anywhere;
+}
+
+.editor-table td {
+  white-space: nowrap;
 }
 
 .editor-table form {
@@ -47,8 +52,9 @@
     border-top: 0;
   }
 
-  .editor-table tbody tr > * {
+  .table.editor-table tbody tr > * {
     padding: 0;
+    white-space: normal;
   }
 
   .editor-table form {
