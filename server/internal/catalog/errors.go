@@ -29,6 +29,8 @@ type FieldError struct {
 	Message string
 	// OtherIndex is the index of the upsert of the same Kind that this record collides with, or NoIndex.
 	OtherIndex int
+	// Referrers, on a FieldDeletion error, names the first records that use this one. A last entry counts any others.
+	Referrers []string
 }
 
 // ValidationError lists every validation failure of a batch.

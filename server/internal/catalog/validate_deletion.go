@@ -2,6 +2,7 @@ package catalog
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 )
 
@@ -20,12 +21,15 @@ func (list *referrerList) add(kind Kind, referrer Record) {
 	}
 }
 
-func (list *referrerList) describe() string {
-	description := strings.Join(list.names, "; ")
+func (list *referrerList) listEntries() []string {
 	if unnamedCount := list.count - len(list.names); unnamedCount > 0 {
-		description += fmt.Sprintf("; and %d more", unnamedCount)
+		return append(slices.Clip(list.names), fmt.Sprintf("and %d more", unnamedCount))
 	}
-	return description
+	return list.names
+}
+
+func (list *referrerList) describe() string {
+	return strings.Join(list.listEntries(), "; ")
 }
 
 // validateDeletions rejects the deletion of a record that a stored record refers to. An upsert that refers to it fails
@@ -53,9 +57,15 @@ func (state *planner) validateDeletions() {
 	}
 
 	for index, deletion := range deletions {
-		if referrers[index].count > 0 {
-			recordValidator{errs: &state.errs, kind: deletion.Kind, index: index}.addError(FieldDeletion,
-				"This %s cannot be deleted while it is used by %s.", kindNouns[deletion.Kind], referrers[index].describe())
+		if users := &referrers[index]; users.count > 0 {
+			state.errs = append(state.errs, FieldError{
+				Kind:       deletion.Kind,
+				Index:      index,
+				Field:      FieldDeletion,
+				Message:    fmt.Sprintf("This %s cannot be deleted while it is used by %s.", kindNouns[deletion.Kind], users.describe()),
+				OtherIndex: NoIndex,
+				Referrers:  users.listEntries(),
+			})
 		}
 	}
 }

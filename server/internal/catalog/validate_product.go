@@ -84,11 +84,15 @@ func validateBarcode(validator recordValidator, barcode string) {
 }
 
 func (state *planner) checkClipStyleExists(validator recordValidator, code string) bool {
-	exists := state.clipStyles.findFinal(code) != nil
-	if !exists {
+	switch {
+	case code == "":
+		validator.addError("clipStyleCode", "Choose the clip style.")
+	case state.clipStyles.findFinal(code) != nil:
+		return true
+	case validator.checkText("clipStyleCode", "clip style code", code, maxCodeLength):
 		validator.addError("clipStyleCode", "There is no clip style %s. Check the code, or add the clip style first.", code)
 	}
-	return exists
+	return false
 }
 
 // productOwner is the product that holds a part number or barcode. upsertIndex is NoIndex for a stored product.

@@ -65,7 +65,7 @@ func TestProductValidation(t *testing.T) {
 		},
 		{"zero weight", setWeight(0, catalog.UnitGram), weightError},
 		{"weight that is not a number", setWeight(math.NaN(), catalog.UnitGram), weightError},
-		{"weight without a unit", setWeight(5, ""), "nominalUnit: The unit of the weight must be g or oz."},
+		{"weight without a unit", setWeight(5, ""), "nominalUnit: Choose the unit of the weight."},
 		{"EAN-13 spelling of another product's barcode", setBarcodes("0040000000129"), ownedBarcodeError},
 		{"GS1-128 spelling of another product's barcode", setBarcodes("]C1010004000000012910LOT7"), ownedBarcodeError},
 		{"11-digit spelling of another product's barcode", setBarcodes("40000000129"), ownedBarcodeError},

@@ -16,8 +16,7 @@ func (state *planner) validateFitmentRule(validator recordValidator, rule Fitmen
 	}
 	validator.checkText("trim", "trim", rule.Trim, maxNameLength)
 	checkChoice(validator, "rimType", "rim type", rule.RimType, rimTypeOrder...)
-	hasClipStyle := validator.checkRequiredText("clipStyleCode", "clip style", rule.ClipStyleCode, maxCodeLength) &&
-		state.checkClipStyleExists(validator, rule.ClipStyleCode)
+	hasClipStyle := state.checkClipStyleExists(validator, rule.ClipStyleCode)
 	validator.checkText("note", "note", rule.Note, maxNoteLength)
 
 	if !validator.checkCount("productIds", "products", len(rule.ProductIDs), maxListedProductCount) {

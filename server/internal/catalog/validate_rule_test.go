@@ -41,8 +41,8 @@ func TestRuleValidation(t *testing.T) {
 		{"a dash as the model", func(rule *catalog.FitmentRule) { rule.Model = "-" }, "model: Enter the model."},
 		{"reversed years", setYears(2022, 2018), "yearTo: The last year, 2018, is before the first year, 2022."},
 		{"a two-digit year", setYears(18, 2022), "yearFrom: The first year must have four digits, from 1900 to 2100."},
-		{"no rim type", setRimType(""), "rimType: The rim type must be steel, alloy or any."},
-		{"no clip style", func(rule *catalog.FitmentRule) { rule.ClipStyleCode = "" }, "clipStyleCode: Enter the clip style."},
+		{"no rim type", setRimType(""), "rimType: Choose the rim type."},
+		{"no clip style", func(rule *catalog.FitmentRule) { rule.ClipStyleCode = "" }, "clipStyleCode: Choose the clip style."},
 		{"an unknown product", setProductIDs("gone"), "productIds: A product of this rule has been deleted. Check the list and save again."},
 		{"a clip of another style", setProductIDs("mc"), "productIds: PN-mc has clip style MC, but this rule is for clip style FN."},
 	}

@@ -83,6 +83,10 @@ func checkChoice[T ~string](validator recordValidator, field, label string, valu
 	if slices.Contains(choices, value) {
 		return
 	}
+	if value == "" {
+		validator.addError(field, "Choose the %s.", label)
+		return
+	}
 	names := make([]string, len(choices))
 	for index, choice := range choices {
 		names[index] = string(choice)

@@ -7,21 +7,30 @@ import (
 	"rimwise/server/internal/catalog"
 )
 
-// yieldsNoProducts is the complement, over all rules, of what ListRuleProducts selects for one. Its subqueries are
-// uncorrelated, so the server evaluates each once.
-var yieldsNoProducts = newCondition(`
-	CASE WHEN id IN (SELECT rule_id FROM fitment_rule_products)
-	THEN id NOT IN (SELECT rule_id FROM fitment_rule_products JOIN products ON products.id = product_id WHERE active)
-	ELSE NOT (tape_recommended AND EXISTS (SELECT 1 FROM products WHERE active AND ` + isUniversalAdhesive + `))
-		AND (clip_style_code, rim_type) NOT IN (
-			SELECT clips.clip_style_code, rims.name
-			FROM (
-				SELECT DISTINCT clip_style_code, rim_types FROM products
-				WHERE active AND category = 'clip' AND clip_style_code IS NOT NULL
-			) AS clips
-			JOIN (SELECT 'steel' AS name UNION SELECT 'alloy' UNION SELECT 'any') AS rims ON ` + formatSuitsRim("rims.name") + `
-		)
-	END`)
+// yieldsNoProducts matches the rules for which ListRuleProducts is empty. It starts from the two rare causes, an
+// inactive listed product and a clip style without clips for a rim type, instead of evaluating every rule. Scalar
+// subqueries replace NOT EXISTS where MariaDB would materialise a whole table.
+var yieldsNoProducts = newCondition(`id IN (SELECT rule_id FROM (
+	SELECT listed.rule_id
+	FROM products AS inactive STRAIGHT_JOIN fitment_rule_products AS listed ON listed.product_id = inactive.id
+	WHERE NOT inactive.active AND listed.position = 0 AND (
+		SELECT 1 FROM fitment_rule_products JOIN products ON products.id = product_id
+		WHERE rule_id = listed.rule_id AND products.active LIMIT 1
+	) IS NULL
+	UNION
+	SELECT unlisted.id
+	FROM (
+		SELECT DISTINCT code, rims.name AS rim_name
+		FROM clip_styles CROSS JOIN (SELECT 'steel' AS name UNION SELECT 'alloy' UNION SELECT 'any') AS rims
+		WHERE (
+			SELECT 1 FROM products
+			WHERE clip_style_code = code AND category = 'clip' AND active = TRUE AND ` + formatSuitsRim("rims.name") + ` LIMIT 1
+		) IS NULL
+	) AS unsupplied
+	STRAIGHT_JOIN fitment_rules AS unlisted ON unlisted.clip_style_code = code AND unlisted.rim_type = rim_name
+	WHERE NOT (unlisted.tape_recommended AND EXISTS (SELECT 1 FROM products WHERE active AND ` + isUniversalAdhesive + `))
+		AND (SELECT 1 FROM fitment_rule_products WHERE rule_id = unlisted.id AND position = 0) IS NULL
+) AS empty_rules)`)
 
 // ListFitmentRules returns a page of rules ordered by make, model and years.
 func (store *CatalogStore) ListFitmentRules(
