@@ -62,9 +62,9 @@ function selectCandidateProducts(
     executor,
     `SELECT record FROM products WHERE row_id IN (
        SELECT row_id FROM products WHERE id IN (SELECT value FROM json_each(?))
-       UNION SELECT row_id FROM products
+       UNION ALL SELECT row_id FROM products
          WHERE active AND clip_style_code IN (SELECT value FROM json_each(?))
-       UNION SELECT row_id FROM products
+       UNION ALL SELECT row_id FROM products
          WHERE ? AND active AND is_universal_adhesive)`,
     [
       JSON.stringify(rules.flatMap(rule => rule.productIds)),
