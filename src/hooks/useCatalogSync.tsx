@@ -6,6 +6,7 @@ import { AppState, RefreshControl } from 'react-native';
 
 import { useDependencies } from '../context/DependenciesContext';
 import { useShowToast } from '../context/ToastContext';
+import { discardCatalogIfDamaged } from '../database/catalog/openCatalogDatabase';
 import { listArticleImageUrls } from '../database/catalog/referenceRepository';
 import { useTheme } from '../theme';
 import { catalogQueryKey, catalogStatusQueryKey } from './useCatalogStatus';
@@ -13,7 +14,35 @@ import { catalogQueryKey, catalogStatusQueryKey } from './useCatalogStatus';
 /** Keeps the catalog current for as long as the app runs. Mount it once. */
 export function useCatalogLifecycle(): void {
   useSyncEffects();
+  useDamageDetection();
   useForegroundSync();
+}
+
+/** Checks the cache file after the first read or write that fails. */
+function useDamageDetection(): void {
+  const { catalogDatabase, catalogSync } = useDependencies();
+  const queryCache = useQueryClient().getQueryCache();
+  useEffect(() => {
+    let isChecked = false;
+    function checkOnceIf(hasFailed: boolean) {
+      if (hasFailed && !isChecked) {
+        isChecked = true;
+        discardCatalogIfDamaged(catalogDatabase).catch(() => undefined);
+      }
+    }
+    const subscriptions = [
+      queryCache.subscribe(({ query }) =>
+        checkOnceIf(
+          query.queryKey[0] === catalogQueryKey[0] &&
+            query.state.status === 'error',
+        ),
+      ),
+      catalogSync.subscribe(() =>
+        checkOnceIf(catalogSync.getState().failure === 'storage'),
+      ),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [catalogDatabase, catalogSync, queryCache]);
 }
 
 function useForegroundSync(): void {

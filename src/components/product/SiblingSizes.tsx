@@ -47,18 +47,19 @@ export function SiblingSizes({
       </View>
       <View style={styles.chips}>
         {siblings.map(sibling => (
-          <Chip
-            key={sibling.id}
-            label={
-              (areSizesDistinct && formatSize(sibling)) || sibling.partNumber
-            }
-            accessibilityLabel={
-              (areSizesDistinct && formatStampedWeight(sibling)) ||
-              sibling.partNumber
-            }
-            isSelected={sibling.id === selectedId}
-            onPress={() => onSelect(sibling.id)}
-          />
+          <View key={sibling.id} style={styles.cell}>
+            <Chip
+              label={
+                (areSizesDistinct && formatSize(sibling)) || sibling.partNumber
+              }
+              accessibilityLabel={
+                (areSizesDistinct && formatStampedWeight(sibling)) ||
+                sibling.partNumber
+              }
+              isSelected={sibling.id === selectedId}
+              onPress={() => onSelect(sibling.id)}
+            />
+          </View>
         ))}
       </View>
     </View>
@@ -68,5 +69,10 @@ export function SiblingSizes({
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   title: { flexGrow: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.xs,
+  },
+  cell: { minWidth: '25%', maxWidth: '100%', padding: spacing.xs },
 });
