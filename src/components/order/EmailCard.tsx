@@ -5,7 +5,7 @@ import type { OrderEmail } from '../../domain/orderEmail';
 import { spacing } from '../../theme';
 import { ListCard, ListRow, Text } from '../ui';
 
-/** The email exactly as the composer receives it. */
+/** The email that the composer receives, spaced so that wrapped lines read apart. */
 export function EmailCard({ email }: { email: OrderEmail }) {
   const { t } = useTranslation();
   return (
@@ -18,9 +18,15 @@ export function EmailCard({ email }: { email: OrderEmail }) {
           <Text variant="bodyStrong">{email[field]}</Text>
         </View>
       ))}
-      <Text selectable accessibilityLanguage="en" style={styles.field}>
-        {email.body}
-      </Text>
+      {email.body.split('\n\n').map((paragraph, paragraphIndex) => (
+        <View key={paragraphIndex} style={styles.paragraph}>
+          {paragraph.split('\n').map((line, lineIndex) => (
+            <Text key={lineIndex} accessibilityLanguage="en">
+              {line}
+            </Text>
+          ))}
+        </View>
+      ))}
       <ListRow
         icon="paperclip"
         title={email.attachment.name}
@@ -32,4 +38,5 @@ export function EmailCard({ email }: { email: OrderEmail }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xxs, paddingVertical: spacing.md },
+  paragraph: { gap: spacing.sm, paddingVertical: spacing.md },
 });

@@ -10,6 +10,7 @@ import {
 import { useProductLookup } from '../../hooks/useProductLookup';
 import { spacing } from '../../theme';
 import { Divider, Text } from '../ui';
+import { ItemCaption } from './ItemCaption';
 import { ItemRow } from './ItemRow';
 import { useOrderFormatter } from './useOrderFormatter';
 
@@ -33,6 +34,7 @@ export function ItemList({ items, header }: ItemListProps) {
         <ItemRow
           item={item}
           product={findItemProduct(item, products)}
+          details={<ItemCaption item={item} />}
           trailing={
             <Text variant="bodyStrong" isTabular>
               {formatBoxes(item.quantity)}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Product } from '../../domain/catalog';
@@ -11,33 +10,27 @@ import { ItemBadges } from './ItemBadges';
 
 interface ItemRowProps {
   item: OrderItem;
+  /** A result of `findItemProduct`. */
   product?: Product | null;
-  /** A further line under the part number. */
-  caption?: string;
+  /** Shown under the name, beside `trailing`. */
+  details: ReactNode;
   trailing: ReactNode;
 }
 
-/** A part that cannot be edited here: in an order, a list or a suggestion. */
-export function ItemRow({ item, product, caption, trailing }: ItemRowProps) {
-  const { t } = useTranslation();
+/** A part on the pad, in an order, in a list or in a suggestion. */
+export function ItemRow({ item, product, details, trailing }: ItemRowProps) {
   const isCompact = useIsCompact();
   return (
     <View style={styles.row}>
       {!isCompact && <ProductThumbnail product={product ?? undefined} />}
-      <View accessible style={styles.text}>
+      <View style={styles.body}>
         <Text variant="bodyStrong">{item.name || item.partNumber}</Text>
-        <Text variant="caption" color="textMuted">
-          {item.name ? item.partNumber : t('order.line.freeText')}
-        </Text>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
-        {item.note.trim() ? (
-          <Text variant="captionItalic" color="textMuted">
-            {t('order.line.quotedNote', { note: item.note.trim() })}
-          </Text>
-        ) : null}
         <ItemBadges product={product} />
+        <View style={styles.detailRow}>
+          <View style={styles.details}>{details}</View>
+          {trailing}
+        </View>
       </View>
-      {trailing}
     </View>
   );
 }
@@ -49,5 +42,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  body: { flex: 1, gap: spacing.xs },
+  detailRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: { flex: 1 },
 });

@@ -11,20 +11,24 @@ import { useRecentOrders } from '../../hooks/useOrderHistory';
 import { usePad, usePadActions } from '../../hooks/useOrderPad';
 import { useProductLookup } from '../../hooks/useProductLookup';
 import { useSettings } from '../../hooks/useSettings';
-import { Button, ListCard, Section } from '../ui';
+import { Button, ListCard, Section, Text } from '../ui';
+import { ItemCaption } from './ItemCaption';
 import { ItemRow } from './ItemRow';
 import { useOrderFormatter } from './useOrderFormatter';
 
-/** Also the number of pad lines from which suggestions would be in the way. */
 export const SUGGESTION_COUNT = 5;
 
-/** The most-ordered products that are not on the pad, with their usual quantity. */
+/**
+ * The most-ordered products with their usual quantity. The rest stay on offer
+ * while the pad holds only such products, so that several can be added in turn.
+ */
 export function OrderAgainSection() {
   const { t } = useTranslation();
   const { formatBoxes } = useOrderFormatter();
   const { leadFreeOnly } = useSettings();
   const { addItem } = usePadActions();
-  const padProductIds = usePad(pad => pad.map(line => line.productId)).data;
+  const padProductIds =
+    usePad(pad => pad.map(line => line.productId)).data ?? [];
   const orders = useRecentOrders().data;
   const rankedItems = useMemo(
     () => rankOrderedProducts(orders ?? []),
@@ -32,20 +36,23 @@ export function OrderAgainSection() {
   );
   const products = useProductLookup(rankedItems);
 
-  const suggestions = rankedItems
+  const topProducts = rankedItems
     .map(item => ({ item, product: findItemProduct(item, products) }))
     .filter(
-      ({ item, product }) =>
-        !padProductIds?.includes(item.productId) &&
+      ({ product }) =>
         !isDiscontinued(product) &&
         !(leadFreeOnly && product?.material === 'lead'),
     )
-    .slice(0, SUGGESTION_COUNT)
+    .slice(0, SUGGESTION_COUNT);
+  const suggestions = topProducts
+    .filter(({ item }) => !padProductIds.includes(item.productId))
     .map(({ item, product }) => ({
       product,
       item: product ? createProductItem(product, item.quantity) : item,
     }));
-  if (suggestions.length === 0) {
+  const hasOtherLines =
+    padProductIds.length > topProducts.length - suggestions.length;
+  if (suggestions.length === 0 || hasOtherLines) {
     return null;
   }
 
@@ -57,9 +64,16 @@ export function OrderAgainSection() {
             key={item.productId}
             item={item}
             product={product}
-            caption={t('order.again.usual', {
-              boxes: formatBoxes(item.quantity),
-            })}
+            details={
+              <>
+                <ItemCaption item={item} />
+                <Text variant="caption">
+                  {t('order.again.usual', {
+                    boxes: formatBoxes(item.quantity),
+                  })}
+                </Text>
+              </>
+            }
             trailing={
               <Button
                 variant="outlined"

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import type { Product } from '../../domain/catalog';
 import { usePadActions, usePadLine } from '../../hooks/useOrderPad';
-import { createThemedStyles, sizes, spacing, useIsCompact } from '../../theme';
-import { ProductThumbnail } from '../product/ProductImage';
+import { createThemedStyles, sizes, spacing } from '../../theme';
 import { Text, Touchable } from '../ui';
 import { Collapsible } from './Collapsible';
-import { ItemBadges } from './ItemBadges';
+import { ItemCaption } from './ItemCaption';
+import { ItemRow } from './ItemRow';
 import { PadLineStepper } from './PadLineStepper';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -22,7 +22,6 @@ interface PadRowProps {
 export function PadRow({ lineId, product, onEditNote }: PadRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCompact = useIsCompact();
   const { removeLine } = usePadActions();
   const storedLine = usePadLine(lineId);
   // A removed line stays drawn while its row collapses.
@@ -43,12 +42,11 @@ export function PadRow({ lineId, product, onEditNote }: PadRowProps) {
           label={t('order.line.removePart', { part })}
           onDelete={() => removeLine(lineId)}
         >
-          <View style={styles.row}>
-            {!isCompact && <ProductThumbnail product={product ?? undefined} />}
-            <View style={styles.body}>
-              <Text variant="bodyStrong">{line.name || part}</Text>
-              <ItemBadges product={product} />
-              <View style={styles.controls}>
+          <View style={styles.content}>
+            <ItemRow
+              item={line}
+              product={product}
+              details={
                 <Touchable
                   label={
                     note
@@ -58,22 +56,16 @@ export function PadRow({ lineId, product, onEditNote }: PadRowProps) {
                   onPress={() => onEditNote(lineId)}
                   style={styles.noteButton}
                 >
-                  <Text variant="caption" color="textMuted">
-                    {line.name ? part : t('order.line.freeText')}
-                  </Text>
-                  <Text
-                    variant={note ? 'captionItalic' : 'caption'}
-                    color={note ? 'text' : 'primaryText'}
-                    numberOfLines={2}
-                  >
-                    {note
-                      ? t('order.line.quotedNote', { note })
-                      : t('order.line.addNote')}
-                  </Text>
+                  <ItemCaption item={line} maxNoteLineCount={2} />
+                  {note === '' && (
+                    <Text variant="caption" color="primaryText">
+                      {t('order.line.addNote')}
+                    </Text>
+                  )}
                 </Touchable>
-                <PadLineStepper line={line} />
-              </View>
-            </View>
+              }
+              trailing={<PadLineStepper line={line} />}
+            />
           </View>
         </SwipeToDelete>
       </View>
@@ -83,17 +75,6 @@ export function PadRow({ lineId, product, onEditNote }: PadRowProps) {
 
 const useStyles = createThemedStyles(colors => ({
   frame: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.border },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
-  body: { flex: 1, gap: spacing.xs },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  noteButton: {
-    flex: 1,
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
-  },
+  content: { paddingHorizontal: spacing.md },
+  noteButton: { justifyContent: 'center', minHeight: sizes.touchTarget },
 }));

@@ -19,7 +19,7 @@ export function PadSummary() {
     const isConfirmed = await askConfirmation({
       icon: 'trash-can-outline',
       title: t('order.pad.clearTitle'),
-      message: t('order.pad.clearMessage', { count: totals.lineCount }),
+      message: t('order.pad.clearMessage'),
       confirmLabel: t('order.pad.clearConfirm'),
     });
     if (isConfirmed) {
