@@ -76,8 +76,14 @@ func TestSampleArticlesHoldTheHTMLThatTheServerRenders(t *testing.T) {
 	}
 }
 
-func TestServedSnapshotEqualsTheSampleCatalog(t *testing.T) {
+func TestSeededServer(t *testing.T) {
 	client, _ := startDevServer(t, newTestSettings(t))
+	t.Run("serves a snapshot equal to the sample catalog", func(t *testing.T) { assertServesSampleCatalog(t, client) })
+	t.Run("serves every sample image", func(t *testing.T) { assertServesSampleImages(t, client) })
+	t.Run("allows the browser preview's origin", func(t *testing.T) { assertAllowsOtherOrigin(t, client) })
+}
+
+func assertServesSampleCatalog(t *testing.T, client apitest.Client) {
 	expected, err := readJSONFile[api.CatalogChanges](sampleCatalogPath)
 	if err != nil {
 		t.Fatal(err)
@@ -99,8 +105,7 @@ func TestServedSnapshotEqualsTheSampleCatalog(t *testing.T) {
 	}
 }
 
-func TestEverySampleImageIsServed(t *testing.T) {
-	client, _ := startDevServer(t, newTestSettings(t))
+func assertServesSampleImages(t *testing.T, client apitest.Client) {
 	paths := regexp.MustCompile(`/images/[\w.-]+`).FindAllString(string(client.Get(t, "/catalog").Body), -1)
 	if len(paths) == 0 {
 		t.Fatal("the sample catalog refers to no image")
@@ -112,16 +117,20 @@ func TestEverySampleImageIsServed(t *testing.T) {
 	}
 }
 
-func TestRestartKeepsTheCatalogAndDropDatabaseRemovesIt(t *testing.T) {
-	settings := newTestSettings(t)
-	client, stop := startDevServer(t, settings)
-	expected := string(client.Get(t, "/catalog/version").Body)
-	stop()
+func assertAllowsOtherOrigin(t *testing.T, client apitest.Client) {
+	const origin = "http://localhost:8081"
+	if actual := client.Get(t, "/vehicles/makes?year=2018", "Origin", origin).Header.Get("Access-Control-Allow-Origin"); actual != "*" {
+		t.Errorf("actual Access-Control-Allow-Origin %q, expected *", actual)
+	}
+	apitest.ReadEvent(t, client.OpenEventStream(t, http.Header{"Origin": {origin}}))
+}
 
-	settings.dropsDatabase = true
-	client, stop = startDevServer(t, settings)
-	if actual := string(client.Get(t, "/catalog/version").Body); actual != expected {
-		t.Errorf("actual version %s, expected %s", actual, expected)
+func TestEmptyServerDropsItsDatabaseOnExit(t *testing.T) {
+	settings := newTestSettings(t)
+	settings.skipsSeeding, settings.dropsDatabase = true, true
+	client, stop := startDevServer(t, settings)
+	if actual := apitest.Decode[api.CatalogVersion](t, client.Get(t, "/catalog/version")); actual.Version != catalog.InitialVersion {
+		t.Errorf("actual version %d, expected an unedited catalog", actual.Version)
 	}
 	stop()
 	if _, err := mysql.Open(t.Context(), settings.databaseDSN); err == nil {
@@ -129,17 +138,19 @@ func TestRestartKeepsTheCatalogAndDropDatabaseRemovesIt(t *testing.T) {
 	}
 }
 
-func TestBrowserPreviewCanUseTheAPIFromAnotherOrigin(t *testing.T) {
-	const origin = "http://localhost:8081"
-	settings := newTestSettings(t)
-	settings.skipsSeeding = true
-	client, _ := startDevServer(t, settings)
-
-	if actual := client.Get(t, "/vehicles/makes?year=2018", "Origin", origin).Header.Get("Access-Control-Allow-Origin"); actual != "*" {
-		t.Errorf("actual Access-Control-Allow-Origin %q, expected *", actual)
+func TestSeedingLeavesAnEditedCatalogAlone(t *testing.T) {
+	database := mysqltest.OpenDatabase(t)
+	store := mysql.NewCatalogStore(database)
+	edit := catalog.Records{Manufacturer: &catalog.Manufacturer{Name: "Edited", LineAName: "A", LineBName: "B"}}
+	expected, err := store.ApplyBatch(t.Context(), catalog.Batch{Editor: editorEmail, Upserts: edit}, catalog.ApplyOptions{})
+	if err != nil {
+		t.Fatal(err)
 	}
-	if actual := apitest.ReadEvent(t, client.OpenEventStream(t, http.Header{"Origin": {origin}})); actual.Version != catalog.InitialVersion {
-		t.Errorf("actual version %d, expected an unedited catalog", actual.Version)
+	if err := seedCatalog(t.Context(), database, sampleCatalogPath); err != nil {
+		t.Fatal(err)
+	}
+	if actual, err := store.GetVersion(t.Context()); err != nil || actual != expected.Version {
+		t.Errorf("actual version %+v, %v, expected %+v", actual, err, expected.Version)
 	}
 }
 

@@ -89,7 +89,7 @@ func (l *syncLoad) verifyDownload(client apitest.Client, since int64) error {
 		return err
 	case err != nil || response.Status == http.StatusServiceUnavailable:
 		l.failureCount.Add(1)
-		return nil
+		return nil //nolint:nilerr // A visible failure is correct during an outage.
 	case response.Status != http.StatusOK:
 		return fmt.Errorf("actual status %d, expected 200 or 503", response.Status)
 	}

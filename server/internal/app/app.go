@@ -90,7 +90,7 @@ func newApplication(options Options, queue *jobs.Queue) (*application, error) {
 	metrics := newMetrics(options.Database, versions, api)
 
 	router := chi.NewRouter()
-	router.Use(observeRequests(logger, metrics), selectClientIPResolver(options.TrustedProxies))
+	router.Use(observeRequests(logger, metrics), selectClientIPResolver(options.TrustedProxies), middleware.GetHead)
 	router.Use(options.Middlewares...)
 	router.Mount(console.BasePath, editorConsole.Handler())
 	router.Get("/", http.RedirectHandler(console.BasePath, http.StatusFound).ServeHTTP)

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"errors"
 	"log/slog"
 	"net/http"
 	"runtime/debug"
@@ -73,7 +74,7 @@ func serveWithRecovery(next http.Handler, writer middleware.WrapResponseWriter, 
 		if cause == nil {
 			return
 		}
-		if cause != http.ErrAbortHandler {
+		if err, _ := cause.(error); !errors.Is(err, http.ErrAbortHandler) {
 			logger.ErrorContext(r.Context(), "handler panicked", "cause", cause, "stack", string(debug.Stack()))
 			if writer.Status() == 0 {
 				httpapi.WriteInternalError(writer)
