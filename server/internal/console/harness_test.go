@@ -49,9 +49,11 @@ type testPage struct {
 	Path string
 }
 
-// startServer starts a console. Each configure function can replace dependencies before it is built.
+// startServer marks the test as parallel and starts a console on a database of its own. Each configure function can
+// replace dependencies before the console is built.
 func startServer(t *testing.T, configure ...func(*Dependencies)) *testServer {
 	t.Helper()
+	t.Parallel()
 	router := chi.NewRouter()
 	server := httptest.NewUnstartedServer(router)
 	db := mysqltest.OpenDatabase(t)

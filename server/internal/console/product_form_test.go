@@ -61,3 +61,11 @@ func TestDuplicateOfAProductStartsWithoutItsUniqueFields(t *testing.T) {
 
 	assertEqual(t, []string{values.Get("partNumber"), values.Get("barcodes"), values.Get("name")}, []string{"", "", "Zinc clip-on"})
 }
+
+func TestUnselectedChoicesAreReportedWithoutStoredValues(t *testing.T) {
+	client := startServer(t).signIn()
+
+	page := client.submitForm(client.get("/products/new"), nil)
+
+	assertEqual(t, page.listTexts("fieldset .field-error"), []string{"Choose the category.", "Choose the line."})
+}

@@ -12,8 +12,8 @@ type deletePage struct {
 	ID      string
 	Title   string
 	Version int64
-	// Usages say what refers to the record. A record with usages cannot be deleted.
-	Usages []string
+	// Referrers name the records that use this one and so prevent its deletion.
+	Referrers []string
 	// IsStale means that the record changed after the editor opened the confirmation.
 	IsStale bool
 }
@@ -40,7 +40,7 @@ func (e *recordEditor) deleteRecord(w http.ResponseWriter, r *http.Request) {
 	}
 }
 
-// renderDeleteConfirmation finds the record's usages with a dry run of its deletion.
+// renderDeleteConfirmation finds the record's referrers with a dry run of its deletion.
 func (e *recordEditor) renderDeleteConfirmation(w http.ResponseWriter, r *http.Request, status int, isStale bool) {
 	id := getRecordID(r)
 	record, ok := e.requireRecord(w, r, id)
@@ -50,9 +50,7 @@ func (e *recordEditor) renderDeleteConfirmation(w http.ResponseWriter, r *http.R
 	page := deletePage{Section: e.section, ID: id, Title: record.title, Version: record.version, IsStale: isStale}
 	err := e.applyDeletion(r, 0, catalog.ApplyOptions{DryRun: true})
 	if invalid, isInUse := errors.AsType[*catalog.ValidationError](err); isInUse {
-		for _, fieldError := range invalid.Errors {
-			page.Usages = append(page.Usages, fieldError.Message)
-		}
+		page.Referrers = invalid.Errors[0].Referrers
 	} else if err != nil {
 		e.console.renderInternalError(w, r, err)
 		return

@@ -35,7 +35,7 @@ func TestDeleteConfirmationSaysWhatUsesTheRecord(t *testing.T) {
 	for path, expected := range expectedByPath {
 		page := client.get(path)
 
-		assertContains(t, page.getText(".notice-warning"), expected)
+		assertContains(t, page.getText(".referrers li"), expected)
 		assertEqual(t, page.Find("main button").Length(), 0)
 	}
 }

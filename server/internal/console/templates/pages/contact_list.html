@@ -1,7 +1,7 @@
 {{template "layout" .}}
 {{define "title"}}{{.Section.Title}}{{end}}
 {{define "content"}}{{template "recordList" .}}{{end}}
-{{define "subtitle"}}Who shops can write to, call and send orders to.{{end}}
+{{define "subtitle"}}Where shops send orders and questions.{{end}}
 {{define "actions"}}{{template "addRecordButton" .Section}}{{end}}
 {{define "search"}}{{template "searchBox" dict "form" .Form "label" "Role, region or email"}}{{end}}
 

@@ -1,5 +1,5 @@
 {{template "layout" .}}
-{{define "title"}}{{if .Usages}}This {{.Section.Noun}} is in use{{else}}Delete this {{.Section.Noun}}?{{end}}{{end}}
+{{define "title"}}{{if .Referrers}}This {{.Section.Noun}} is in use{{else}}Delete this {{.Section.Noun}}?{{end}}{{end}}
 {{define "breadcrumb"}}{{template "backLink" dict "href" (print "/console" .Section.Path) "label" .Section.Title}}{{end}}
 {{define "pageWidth"}}main-narrow{{end}}
 {{define "content"}}
@@ -9,8 +9,9 @@
   {{if .IsStale}}
     {{template "notice" dict "kind" "warning" "text" "Another editor has just changed it, so it was not deleted. Look at their changes before you decide."}}
   {{end}}
-  {{range .Usages}}
-    {{template "notice" dict "kind" "warning" "text" .}}
+  {{with .Referrers}}
+    <p>It can’t be deleted until these no longer use it:</p>
+    <ul class="referrers">{{range .}}<li>{{.}}</li>{{end}}</ul>
   {{else}}
     <p>Nothing else in the catalog uses it. It will disappear from every phone, and this can’t be undone.</p>
   {{end}}
@@ -18,7 +19,7 @@
     <p class="muted">To stop selling it and keep its details, turn off “Available to order” instead.</p>
   {{end}}
   <div class="actions">
-    {{if not .Usages}}<button class="button button-primary">{{template "icon" "trash"}}Delete {{.Section.Noun}}</button>{{end}}
+    {{if not .Referrers}}<button class="button button-primary">{{template "icon" "trash"}}Delete {{.Section.Noun}}</button>{{end}}
     <a class="button" href="/console{{.Section.Path}}/edit?id={{.ID}}">Back to the {{.Section.Noun}}</a>
   </div>
 </form>
