@@ -131,15 +131,7 @@ func (store *AccountStore) withLockedEditor(ctx context.Context, editorID int64,
 
 // runTransaction uses READ COMMITTED, whose lack of gap locks keeps different editors from deadlocking.
 func (store *AccountStore) runTransaction(ctx context.Context, run func(*sqlx.Tx) error) error {
-	tx, err := store.db.BeginTxx(ctx, &sql.TxOptions{Isolation: sql.LevelReadCommitted})
-	if err != nil {
-		return err
-	}
-	defer func() { _ = tx.Rollback() }()
-	if err := run(tx); err != nil {
-		return err
-	}
-	return tx.Commit()
+	return commitTransaction(ctx, store.db, &sql.TxOptions{Isolation: sql.LevelReadCommitted}, run)
 }
 
 func replaceNoRowsError(err, replacement error) error {

@@ -26,14 +26,13 @@ func (store *CatalogStore) GetSyncState(
 // ReadChanges passes consume the changes after since, or a snapshot when GetSyncState would require one. The zero
 // Version always yields a snapshot, ordered by id. It holds a connection until consume returns.
 func (store *CatalogStore) ReadChanges(ctx context.Context, since catalog.Version, consume func(catalog.Changes) error) error {
-	_, err := readConsistently(ctx, store.db, func(tx *sqlx.Tx) (struct{}, error) {
+	return commitTransaction(ctx, store.db, snapshotOptions, func(tx *sqlx.Tx) error {
 		changes, err := selectChanges(ctx, tx, since)
 		if err != nil {
-			return struct{}{}, err
+			return err
 		}
-		return struct{}{}, consume(changes)
+		return consume(changes)
 	})
-	return err
 }
 
 func selectVersion(ctx context.Context, queryer sqlx.QueryerContext) (catalog.Version, error) {
