@@ -6,7 +6,7 @@ const sharedOptions = {
   transformIgnorePatterns: [
     expoPreset.transformIgnorePatterns[0].replace(
       '(?!(',
-      '(?!(@shopify/flash-list|@native-html|@bugsnag|react-error-boundary|',
+      '(?!(@shopify/flash-list|@native-html|@bugsnag|react-error-boundary|react-freeze|@jsamr|',
     ),
     ...expoPreset.transformIgnorePatterns.slice(1),
   ],

@@ -1,0 +1,3 @@
+import { buildPreview } from '../test/browser/preview';
+
+void buildPreview();
