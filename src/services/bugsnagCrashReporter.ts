@@ -36,11 +36,11 @@ export function startCrashReporter(apiKey: string | undefined): CrashReporter {
  */
 function removeUserData(event: Event) {
   for (const error of event.errors) {
-    error.errorMessage = '';
-    // The stack parser turns the later lines of a message into frames.
+    // The stack parser can turn the later lines of a message into frames.
     error.stacktrace = error.stacktrace.filter(
-      frame => frame.lineNumber !== undefined,
+      ({ file }) => file && !error.errorMessage.includes(file),
     );
+    error.errorMessage = '';
   }
   event.device.id = undefined;
   event.setUser();

@@ -11,6 +11,7 @@ import {
   useTheme,
   type ColorName,
 } from '../../theme';
+import { FloatingLabel } from './FloatingLabel';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -29,7 +30,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-/** An outlined field whose label floats on the outline. */
 export function TextField({
   label,
   hint,
@@ -76,16 +76,14 @@ export function TextField({
         />
         {trailing}
       </View>
-      <Text
-        aria-hidden
-        variant="label"
-        color={isHighlighted ? 'primaryText' : 'textMuted'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={maxFontScale.bar}
-        style={[styles.label, { backgroundColor: colors[backgroundColor] }]}
-      >
-        {label}
-      </Text>
+      <FloatingLabel
+        text={label}
+        isFloating={
+          isFocused || Boolean(inputProps.value || inputProps.placeholder)
+        }
+        isHighlighted={isHighlighted}
+        backgroundColor={backgroundColor}
+      />
       {message || counter ? (
         <View style={styles.footer}>
           <Text
@@ -138,14 +136,6 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: sizes.field * 1.75,
     paddingTop: spacing.md,
     textAlignVertical: 'top',
-  },
-  label: {
-    position: 'absolute',
-    top: 0,
-    left: spacing.md,
-    maxWidth: '85%',
-    paddingHorizontal: spacing.xs,
-    pointerEvents: 'none',
   },
   footer: { flexDirection: 'row', gap: spacing.sm },
   message: { flex: 1 },
