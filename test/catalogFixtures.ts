@@ -1,9 +1,6 @@
-import type {
-  SqlConnection,
-  SqlDriver,
-  SqlValue,
-} from '../src/database/sqlDriver';
+import type { SqlDriver, SqlValue } from '../src/database/sqlDriver';
 import { sampleSnapshot } from './fakes/fakeCatalogApi';
+import { interceptSqlDriver } from './fakes/interceptSqlDriver';
 import { createNodeSqlDriver } from './fakes/nodeSqlDriver';
 
 export function getSampleProduct(partNumber: string) {
@@ -20,26 +17,8 @@ export function getSampleProduct(partNumber: string) {
 export function createObservedSqlDriver(
   beforeCall: (sql: string, parameters?: SqlValue[]) => unknown,
 ): SqlDriver {
-  const driver = createNodeSqlDriver();
-  return {
-    ...driver,
-    async open(fileName): Promise<SqlConnection> {
-      const connection = await driver.open(fileName);
-      return {
-        close: connection.close,
-        async exec(sql) {
-          await beforeCall(sql);
-          return connection.exec(sql);
-        },
-        async run(sql, parameters) {
-          await beforeCall(sql, parameters);
-          return connection.run(sql, parameters);
-        },
-        async getAll(sql, parameters) {
-          await beforeCall(sql, parameters);
-          return connection.getAll(sql, parameters);
-        },
-      };
-    },
-  };
+  return interceptSqlDriver(createNodeSqlDriver(), async (call, execute) => {
+    await beforeCall(call.sql, call.parameters);
+    return execute();
+  });
 }

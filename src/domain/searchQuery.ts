@@ -1,3 +1,4 @@
+import { normalizeBarcode } from './barcode';
 import type {
   Material,
   ProductCategory,
@@ -35,6 +36,12 @@ const STARTS_WITH_AMOUNT = /^[.,]?\d/;
 const INTEGER = /^\d+$/;
 /** `1.25o` is the keystroke before `1.25oz`. */
 const INCOMPLETE_OUNCE_UNIT = /(\d ?o)$/i;
+
+/** Returns the barcode key of `text`, which can have the gaps of the printed digits. */
+export function toTypedBarcodeKey(text: string): string {
+  const digits = text.replace(/[\s-]/g, '');
+  return normalizeBarcode(INTEGER.test(digits) ? digits : text);
+}
 
 /** Splits `text` into sizes and text terms. No character is an operator. */
 export function parseSearchTerms(text: string): SearchTerm[] {

@@ -1,6 +1,8 @@
-import { normalizeBarcode } from '../../domain/barcode';
 import type { Manufacturer, Product } from '../../domain/catalog';
-import type { ProductSearch } from '../../domain/searchQuery';
+import {
+  type ProductSearch,
+  toTypedBarcodeKey,
+} from '../../domain/searchQuery';
 import { toCompactKey } from '../../domain/searchText';
 import type { Database } from '../Database';
 import type { SqlExecutor } from '../sqlDriver';
@@ -79,7 +81,7 @@ async function getSearchContext(executor: SqlExecutor, text: string) {
          (SELECT product_row_id FROM product_barcodes WHERE barcode = ?)
        ) AS exactRowId
      FROM catalog_status WHERE id = 1`,
-    [toCompactKey(text), text.trim(), normalizeBarcode(text)],
+    [toCompactKey(text), text.trim(), toTypedBarcodeKey(text)],
   );
   if (!row) {
     return null;

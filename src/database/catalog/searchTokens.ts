@@ -10,7 +10,6 @@
  *
  * Text reaches a token only through splitWords, so it never holds FTS5 syntax.
  */
-import { normalizeBarcode } from '../../domain/barcode';
 import {
   getLineName,
   type Manufacturer,
@@ -23,6 +22,7 @@ import {
   type ProductFilters,
   type ProductSearch,
   type SearchTerm,
+  toTypedBarcodeKey,
 } from '../../domain/searchQuery';
 import { splitWords, toCompactKey } from '../../domain/searchText';
 import { getStampedMeasure } from '../../domain/weight';
@@ -140,7 +140,7 @@ export function createMatchExpression(
           ? [joinExpressions('AND', termExpressions)]
           : []),
         `"${toIdentifierToken(text)}"`,
-        `"${toIdentifierToken(normalizeBarcode(text))}"`,
+        `"${toIdentifierToken(toTypedBarcodeKey(text))}"`,
       ]),
     );
   }
