@@ -147,13 +147,7 @@ func (store *ImportJobStore) ListJobProblems(ctx context.Context, job importer.J
 }
 
 func (store *ImportJobStore) runTransaction(ctx context.Context, operation string, run func(*sqlx.Tx) error) error {
-	_, err := runCatalogTransaction(ctx, store.db, nil, func(tx *sqlx.Tx) (struct{}, error) {
-		if err := run(tx); err != nil {
-			return struct{}{}, err
-		}
-		return struct{}{}, tx.Commit()
-	})
-	if err != nil {
+	if err := commitTransaction(ctx, store.db, nil, run); err != nil {
 		return fmt.Errorf("%s: %w", operation, err)
 	}
 	return nil

@@ -101,6 +101,24 @@ func TestTwoImportableSheetsAreRefused(t *testing.T) {
 	assertRefused(t, saveWorkbook(t, workbook), "“Sheet1” and “Forge”")
 }
 
+func TestUncalculatedFormulaIsRefused(t *testing.T) {
+	workbook := newWorkbook(t, []any{"partNumber", "weight"}, []any{"A"})
+	requireNoError(t, workbook.SetCellFormula(testSheetName, "B2", "2+3"))
+
+	assertRefused(t, saveWorkbook(t, workbook), "never calculated")
+}
+
+func TestOnlyFormulasWithoutAResultCountAsUncalculated(t *testing.T) {
+	for cellXML, expected := range map[string]bool{
+		`<c r="B2" s="1"><f>2+3</f><v /></c>`: true,
+		`<c r="B2"><f>2+3</f><v></v></c>`:     true,
+		`<c r="B2"><f>2+3</f><v>5</v></c>`:    false,
+		`<c r="B2" t="str"><f>""</f><v/></c>`: false,
+	} {
+		t.Run(cellXML, func(t *testing.T) { assertEqual(t, uncalculatedFormulaPattern.MatchString(cellXML), expected) })
+	}
+}
+
 func TestTruncatedWorkbookIsRefused(t *testing.T) {
 	content := saveWorkbook(t, newWorkbook(t, []any{"partNumber", "name"}))
 

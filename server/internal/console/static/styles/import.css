@@ -75,7 +75,6 @@
 }
 
 .import-change {
-  min-width: 200px;
   color: var(--text-muted);
   overflow-wrap: anywhere;
 }

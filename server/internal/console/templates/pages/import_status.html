@@ -19,7 +19,7 @@
     <span class="empty-state-icon">{{template "icon" "success"}}</span>
     <h2>Published as catalog version {{.Version.Number}}</h2>
     <p id="import-totals">{{formatNumber .AddedCount}} added, {{formatNumber .ChangedCount}} changed, {{formatNumber .UnchangedCount}} unchanged.</p>
-    {{with .NewClipStyles}}<p>Next, give the {{formatCount (len .) "new clip style" "new clip styles"}} a name and a description in <a href="/console/clip-styles">Clip styles</a>.</p>{{end}}
+    {{if .NewClipStyles}}<p>Next, give each new clip style a name and a description in <a href="/console/clip-styles">Clip styles</a>.</p>{{end}}
     <div class="actions">
       <a class="button button-primary" href="/console/{{.Subject}}">View {{if eq .Subject "products"}}products{{else}}fitment rules{{end}}</a>
       <a class="button" href="/console/import">Import another file</a>

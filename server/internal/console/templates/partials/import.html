@@ -13,7 +13,8 @@
   {{template "icon" "info"}}
   <div>
     <strong>{{formatCount (len .) "column is" "columns are"}} ignored</strong>
-    <p>{{range .}}<code>{{.}}</code> {{end}}If one should be imported, give it the name that it has in the template.</p>
+    <p class="import-columns">{{range .}}<code>{{.}}</code>{{end}}</p>
+    <p class="muted">If one should be imported, give it the name that it has in the template.</p>
   </div>
 </div>
 {{end}}
