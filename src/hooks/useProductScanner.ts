@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -11,6 +11,7 @@ import { normalizeBarcode, stripScanFraming } from '../domain/barcode';
 import type { Product } from '../domain/catalog';
 import type { AddedBy } from '../domain/orderLine';
 import { ScanRepeatFilter } from '../domain/scanRepeat';
+import { ScanClock } from '../services/scanClock';
 import { catalogQueryKey } from './useCatalogStatus';
 import { usePadActions, type PadAddition } from './useOrderPad';
 
@@ -30,9 +31,12 @@ export function useProductScanner() {
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   const { addProduct, addFreeText, undoAddition } = usePadActions();
+  const [clock] = useState(() => new ScanClock());
   const [repeatFilter] = useState(() => new ScanRepeatFilter());
   const [scannedLineIds, setScannedLineIds] = useState<string[]>([]);
   const [unknownCode, setUnknownCode] = useState<UnknownCode>();
+
+  useEffect(() => clock.start(), [clock]);
 
   /** The query cache answers every frame after the first, until the next sync. */
   function lookUpCode(payload: string): Promise<CodeLookup> {
@@ -104,7 +108,7 @@ export function useProductScanner() {
     unknownCode: unknownCode?.text,
 
     async handleCameraRead(payload: string, isPaused: boolean) {
-      const timeMs = performance.now();
+      const timeMs = clock.getTimeMs();
       const lookup = await lookUpCode(payload);
       const key =
         lookup && lookup !== 'failed'

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useClipStyleModels } from '../../hooks/useFitment';
-import { Button, ListCard, ListRow, Section, Text } from '../ui';
+import { spacing } from '../../theme';
+import { Button, ListCard, Section, Text } from '../ui';
 
-const COLLAPSED_MAKE_COUNT = 3;
+const COLLAPSED_MAKE_COUNT = 4;
 
 /** The vehicles whose rules name a clip style; renders nothing without any. */
 export function ClipStyleModels({ code }: { code: string }) {
@@ -22,7 +24,12 @@ export function ClipStyleModels({ code }: { code: string }) {
       </Text>
       <ListCard>
         {shownMakes.map(({ make, models }) => (
-          <ListRow key={make} title={make} subtitle={models.join(', ')} />
+          <View key={make} accessible style={styles.make}>
+            <Text variant="bodyStrong">{make}</Text>
+            <Text variant="caption" color="textMuted">
+              {models.join(', ')}
+            </Text>
+          </View>
         ))}
         {shownMakes.length < makes.length && (
           <Button
@@ -35,3 +42,5 @@ export function ClipStyleModels({ code }: { code: string }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ make: { paddingVertical: spacing.sm } });

@@ -33,6 +33,7 @@ export function MakeOptionList({ year, makes, onSelect }: MakeOptionListProps) {
                 options: makes.filter(make => !hasRules(make)),
               },
             ]}
+            variant="link"
             onSelect={onSelect}
           />
         );

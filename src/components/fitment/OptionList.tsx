@@ -10,26 +10,27 @@ import {
 } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
-export interface OptionSection {
+interface OptionSection {
   title: string;
   options: string[];
 }
 
-export interface OptionListProps {
+interface OptionListProps {
   sections: OptionSection[];
-  /** Lays short options out as tiles. */
-  isGrid?: boolean;
+  /** `link` rows lead to another list; a `choice` row stays, selected. */
+  variant: 'grid' | 'link' | 'choice';
   selectedOption?: string;
   onSelect: (option: string) => void;
 }
 
 export function OptionList({
   sections,
-  isGrid = false,
+  variant,
   selectedOption,
   onSelect,
 }: OptionListProps) {
   const styles = useStyles();
+  const isGrid = variant === 'grid';
   const gridColumnCount = useIsCompact() ? 3 : 4;
   const columnCount = isGrid ? gridColumnCount : 1;
   const rows = sections
@@ -57,9 +58,10 @@ export function OptionList({
         >
           {option}
         </Text>
-        {!isGrid && (
+        {variant === 'link' && <Icon name="chevron-right" color="textMuted" />}
+        {variant === 'choice' && (
           <Icon
-            name={isSelected ? 'check' : 'chevron-right'}
+            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
             color={isSelected ? 'primaryText' : 'textMuted'}
           />
         )}

@@ -13,6 +13,13 @@ import { MakeOptionList } from './MakeOptionList';
 import { OptionList } from './OptionList';
 import { getCurrentStep } from './pickerSteps';
 
+const listVariants = {
+  year: 'grid',
+  make: 'link',
+  model: 'link',
+  trim: 'choice',
+} as const;
+
 interface PickerOptionsProps {
   source: PickerSource;
   selection: VehicleSelection;
@@ -77,7 +84,7 @@ export function PickerOptions({
       <OptionList
         key={`${step}:${filterText}`}
         sections={[{ title: t(`fitment.picker.${step}.title`), options }]}
-        isGrid={step === 'year'}
+        variant={listVariants[step]}
         selectedOption={selection.trim}
         onSelect={onSelect}
       />

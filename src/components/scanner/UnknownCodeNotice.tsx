@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme';
 import { Banner, Button } from '../ui';
 
 interface UnknownCodeNoticeProps {
@@ -22,18 +24,24 @@ export function UnknownCodeNotice({
       title={t('scanner.product.unknown')}
       message={code}
     >
-      <Button
-        variant="outlined"
-        size="small"
-        label={t('scanner.product.addFreeText')}
-        onPress={onAdd}
-      />
-      <Button
-        variant="text"
-        size="small"
-        label={t('scanner.product.skip')}
-        onPress={onDismiss}
-      />
+      <View style={styles.actions}>
+        <Button
+          variant="outlined"
+          size="small"
+          label={t('scanner.product.addFreeText')}
+          onPress={onAdd}
+        />
+        <Button
+          variant="text"
+          size="small"
+          label={t('scanner.product.skip')}
+          onPress={onDismiss}
+        />
+      </View>
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+});

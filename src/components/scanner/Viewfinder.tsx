@@ -1,18 +1,21 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, maxFontScale, spacing } from '../../theme';
 import { Text } from '../ui';
 
 const frameHeight = 180;
+/** Clears the toast, and keeps the frame still while the panel below it grows. */
+const topOffsetRatio = 0.15;
 const cornerLength = 32;
 const cornerWidth = 4;
 
 /** Dims the camera around a frame with corner marks and a scan line. */
 export function Viewfinder({ hint }: { hint: string }) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.viewfinder}>
-      <View style={styles.dimmed} />
+      <View style={[styles.topOffset, { height: height * topOffsetRatio }]} />
       <View style={styles.frameRow}>
         <View style={styles.dimmed} />
         <View style={styles.frame}>
@@ -41,6 +44,7 @@ export function Viewfinder({ hint }: { hint: string }) {
 const useStyles = createThemedStyles(colors => ({
   viewfinder: { flex: 1, overflow: 'hidden' },
   dimmed: { flexGrow: 1, backgroundColor: colors.scrim },
+  topOffset: { flexShrink: 1, backgroundColor: colors.scrim },
   frameRow: { flexDirection: 'row', flexBasis: frameHeight, flexShrink: 1 },
   frame: { width: '80%', justifyContent: 'center' },
   corner: {

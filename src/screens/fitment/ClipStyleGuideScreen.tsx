@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CatalogGate } from '../../components/catalog/CatalogGate';
-import { ClipStyleRow } from '../../components/fitment/ClipStyleRow';
+import { ClipStyleTile } from '../../components/fitment/ClipStyleTile';
 import { ClipProfileDrawing } from '../../components/illustrations/ClipProfileDrawing';
 import {
-  ListCard,
   QueryView,
   Screen,
   ScrollBody,
@@ -15,7 +15,7 @@ import {
 import { useClipStyles } from '../../hooks/useCatalogRecords';
 import { useCatalogRefreshControl } from '../../hooks/useCatalogSync';
 import type { ScreenProps } from '../../navigation/routes';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 export function ClipStyleGuideScreen({
   navigation,
@@ -40,9 +40,9 @@ export function ClipStyleGuideScreen({
                   <Text color="textMuted">
                     {t('fitment.guide.instructions')}
                   </Text>
-                  <ListCard>
+                  <View style={styles.tiles}>
                     {clipStyles.map(clipStyle => (
-                      <ClipStyleRow
+                      <ClipStyleTile
                         key={clipStyle.code}
                         clipStyle={clipStyle}
                         onPress={() =>
@@ -52,7 +52,7 @@ export function ClipStyleGuideScreen({
                         }
                       />
                     ))}
-                  </ListCard>
+                  </View>
                 </Section>
               )}
             </ScrollBody>
@@ -62,3 +62,12 @@ export function ClipStyleGuideScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+  },
+});

@@ -104,7 +104,7 @@ export const fitmentScenes: Scene[] = [
   },
   {
     name: 'fitment-offline',
-    prepare({ catalogApi, vehicleService }) {
+    prepare: ({ catalogApi, vehicleService }) => {
       catalogApi.setUnreachable(true);
       vehicleService.setFailure('offline');
     },
@@ -150,6 +150,19 @@ export const fitmentScenes: Scene[] = [
       await capture('discontinued');
       await typeCode(app, '2000000000015');
       await capture('unknown');
+    },
+  },
+  {
+    name: 'scanner-failed',
+    permissions: ['camera'],
+    prepare: () => {
+      navigator.mediaDevices.getUserMedia = () =>
+        Promise.reject(new DOMException('Camera in use', 'NotReadableError'));
+    },
+    async run(app, capture) {
+      await openProductScanner(app);
+      await app.waitForText(app.t('scanner.camera.failed.title'));
+      await capture('product');
     },
   },
   {
