@@ -59,6 +59,10 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
+    files: ['server/internal/console/static/**/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.{ts,tsx}'],
     rules: {

@@ -13,13 +13,19 @@ function getSelectedText(textarea) {
 }
 
 function prefixLines(textarea, linePrefix) {
-  textarea.selectionStart = textarea.value.slice(0, textarea.selectionStart).lastIndexOf('\n') + 1;
-  replaceSelection(textarea, linePrefix + getSelectedText(textarea).replace(/\n(?=.)/g, `\n${linePrefix}`));
+  textarea.selectionStart =
+    textarea.value.slice(0, textarea.selectionStart).lastIndexOf('\n') + 1;
+  replaceSelection(
+    textarea,
+    linePrefix +
+      getSelectedText(textarea).replace(/\n(?=.)/g, `\n${linePrefix}`),
+  );
 }
 
 function wrapSelection(textarea, prefix, suffix) {
   // Markdown ignores emphasis that ends in a space, and a double click can select one.
-  textarea.selectionEnd = textarea.selectionStart + getSelectedText(textarea).trimEnd().length;
+  textarea.selectionEnd =
+    textarea.selectionStart + getSelectedText(textarea).trimEnd().length;
   const text = getSelectedText(textarea) || 'text';
   const textStart = textarea.selectionStart + prefix.length;
   replaceSelection(textarea, prefix + text + suffix);
@@ -34,14 +40,19 @@ for (const editor of document.querySelectorAll('[data-article-editor]')) {
     for (const link of preview.querySelectorAll('a')) link.target = '_blank';
   });
   const updatePreview = () =>
-    loadPreview('/console/articles/preview', { method: 'POST', body: new URLSearchParams(new FormData(textarea.form)) });
+    loadPreview('/console/articles/preview', {
+      method: 'POST',
+      body: new URLSearchParams(new FormData(textarea.form)),
+    });
   editor.addEventListener('input', updatePreview);
   updatePreview();
 
   for (const button of editor.querySelectorAll('.markdown-toolbar button')) {
     const { linePrefix, prefix, suffix } = button.dataset;
     button.addEventListener('click', () =>
-      linePrefix ? prefixLines(textarea, linePrefix) : wrapSelection(textarea, prefix, suffix),
+      linePrefix
+        ? prefixLines(textarea, linePrefix)
+        : wrapSelection(textarea, prefix, suffix),
     );
   }
 

@@ -21,7 +21,11 @@ for (const input of document.querySelectorAll('input[data-max-bytes]')) {
   input.addEventListener('change', () => {
     const maxBytes = Number(input.dataset.maxBytes);
     const isTooLarge = input.files[0]?.size > maxBytes;
-    input.setCustomValidity(isTooLarge ? `Choose a file of ${Math.round(maxBytes / 2 ** 20)} MB or less.` : '');
+    input.setCustomValidity(
+      isTooLarge
+        ? `Choose a file of ${Math.round(maxBytes / 2 ** 20)} MB or less.`
+        : '',
+    );
     input.reportValidity();
   });
   input.form.addEventListener('submit', event => {

@@ -5,16 +5,20 @@ for (const picker of document.querySelectorAll('[data-picker]')) {
   const searchInput = picker.querySelector('input[type="search"]');
   const results = picker.querySelector('.picker-results');
   const selection = picker.querySelector('.picker-selection');
-  const findCheckbox = (list, value) => list.querySelector(`input[value="${CSS.escape(value)}"]`);
+  const findCheckbox = (list, value) =>
+    list.querySelector(`input[value="${CSS.escape(value)}"]`);
 
   const loadResults = createFragmentLoader(results, () => {
-    for (const { value } of selection.querySelectorAll(':checked')) findCheckbox(results, value)?.closest('li').remove();
+    for (const { value } of selection.querySelectorAll(':checked'))
+      findCheckbox(results, value)?.closest('li').remove();
     results.scrollIntoView({ block: 'nearest' });
   });
 
   searchInput.addEventListener('input', () => {
     const query = searchInput.value.trim();
-    loadResults(query && `${picker.dataset.picker}?${new URLSearchParams({ q: query })}`);
+    loadResults(
+      query && `${picker.dataset.picker}?${new URLSearchParams({ q: query })}`,
+    );
   });
 
   // Enter would otherwise submit, and so publish, the form.
@@ -27,7 +31,8 @@ for (const picker of document.querySelectorAll('[data-picker]')) {
 
   results.addEventListener('change', ({ target }) => {
     const item = target.closest('li');
-    const nextControl = item.nextElementSibling?.querySelector('input') ?? searchInput;
+    const nextControl =
+      item.nextElementSibling?.querySelector('input') ?? searchInput;
     findCheckbox(selection, target.value)?.closest('li').remove();
     selection.append(item);
     nextControl.focus();

@@ -9,9 +9,12 @@ function serializeForm(form) {
 
 /** Returns the reason why the form cannot be saved now, or an empty string. */
 async function findSaveError(form) {
-  if (form.querySelector('[aria-busy="true"]')) return 'A picture is still uploading. Save again when it appears.';
+  if (form.querySelector('[aria-busy="true"]'))
+    return 'A picture is still uploading. Save again when it appears.';
   try {
-    await fetchText('/console/session', { signal: AbortSignal.timeout(SESSION_CHECK_TIMEOUT_MS) });
+    await fetchText('/console/session', {
+      signal: AbortSignal.timeout(SESSION_CHECK_TIMEOUT_MS),
+    });
     return '';
   } catch (error) {
     return `Not saved yet. ${error.message}`;
@@ -25,7 +28,8 @@ for (const form of document.querySelectorAll('[data-record-form]')) {
   let isSubmitting = false;
 
   window.addEventListener('beforeunload', event => {
-    if (!isSubmitting && serializeForm(form) !== savedState) event.preventDefault();
+    if (!isSubmitting && serializeForm(form) !== savedState)
+      event.preventDefault();
     isSubmitting = false;
   });
 

@@ -1,4 +1,7 @@
-const formatter = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium', timeStyle: 'short' });
+const formatter = new Intl.DateTimeFormat('en-US', {
+  dateStyle: 'medium',
+  timeStyle: 'short',
+});
 
 /** Rewrites each server-rendered UTC timestamp within `root` in the browser's time zone. */
 export function localizeTimestamps(root) {

@@ -58,7 +58,10 @@ body {
   margin: 0;
   background: var(--canvas);
   color: var(--text);
-  font: 0.875rem/1.5 Inter, system-ui, sans-serif;
+  font:
+    0.875rem/1.5 Inter,
+    system-ui,
+    sans-serif;
   -webkit-font-smoothing: antialiased;
   overflow-wrap: break-word;
 }
@@ -99,7 +102,9 @@ code {
   padding: 1px 5px;
   border-radius: 4px;
   background: var(--surface);
-  font: 0.8125rem ui-monospace, monospace;
+  font:
+    0.8125rem ui-monospace,
+    monospace;
 }
 
 :focus-visible {

@@ -60,7 +60,8 @@ textarea {
 
 select {
   padding-right: 32px;
-  background: var(--background) url('../chevron.svg') right 8px center / 18px no-repeat;
+  background: var(--background) url('../chevron.svg') right 8px center / 18px
+    no-repeat;
   text-overflow: ellipsis;
   appearance: none;
 }

@@ -1,6 +1,8 @@
 const MESSAGES = {
-  unreachable: 'The server can’t be reached. Check your connection and try again.',
-  signedOut: 'You were signed out. Sign in again in another tab, then try again here.',
+  unreachable:
+    'The server can’t be reached. Check your connection and try again.',
+  signedOut:
+    'You were signed out. Sign in again in another tab, then try again here.',
   failed: 'Something went wrong on our side. Try again in a moment.',
 };
 
@@ -14,9 +16,14 @@ export async function fetchText(url, options) {
   } catch (cause) {
     throw new Error(MESSAGES.unreachable, { cause });
   }
-  if (response.type === 'opaqueredirect' || response.status === 401) throw new Error(MESSAGES.signedOut);
+  if (response.type === 'opaqueredirect' || response.status === 401)
+    throw new Error(MESSAGES.signedOut);
   if (response.ok) return body;
-  throw new Error(response.headers.get('Content-Type')?.startsWith('text/plain') ? body : MESSAGES.failed);
+  throw new Error(
+    response.headers.get('Content-Type')?.startsWith('text/plain')
+      ? body
+      : MESSAGES.failed,
+  );
 }
 
 const DEBOUNCE_MS = 200;
@@ -38,7 +45,11 @@ export function createFragmentLoader(container, onLoad) {
       onLoad();
     } catch (error) {
       if (signal.aborted) return;
-      container.replaceChildren(Object.assign(document.createElement('p'), { textContent: error.message }));
+      container.replaceChildren(
+        Object.assign(document.createElement('p'), {
+          textContent: error.message,
+        }),
+      );
     }
   };
 }

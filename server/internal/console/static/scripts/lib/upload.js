@@ -13,8 +13,13 @@ export function handleUploads(container, onUpload) {
     button.ariaBusy = 'true';
     try {
       const maxBytes = Number(input.dataset.uploadLimit);
-      if (file.size > maxBytes) throw new Error(`Choose a picture of ${Math.round(maxBytes / 2 ** 20)} MB or less.`);
-      onUpload(await fetchText('/console/images', { method: 'POST', body: file }));
+      if (file.size > maxBytes)
+        throw new Error(
+          `Choose a picture of ${Math.round(maxBytes / 2 ** 20)} MB or less.`,
+        );
+      onUpload(
+        await fetchText('/console/images', { method: 'POST', body: file }),
+      );
     } catch (error) {
       errorMessage.textContent = error.message;
     } finally {
