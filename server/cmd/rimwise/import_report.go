@@ -30,6 +30,10 @@ func printImportReport(w io.Writer, report importer.Report, isDryRun bool) error
 		fmt.Fprintf(output, "NEW CLIP STYLE %s (first on row %d; products: %d). Check that it is not a typo.\n",
 			style.Code, style.FirstRowNumber, style.ProductCount)
 	}
+	if clips := report.UnmatchableClips; clips.Count > 0 {
+		fmt.Fprintf(output, "Clip-on weights without a clip style or rim type: %d (first on row %d). Fitment rules do not find them.\n",
+			clips.Count, clips.FirstRowNumber)
+	}
 	fmt.Fprintf(output, "%d added, %d changed, %d unchanged. ", report.AddedCount, report.ChangedCount, report.UnchangedCount)
 	switch {
 	case isDryRun:

@@ -14,6 +14,7 @@ const (
 var (
 	symbologyPrefixPattern = regexp.MustCompile(`^\][A-Za-z][0-9A-Za-z]`)
 	gtinPattern            = regexp.MustCompile(`^(\d{8}|\d{12,14})$`)
+	gtinListPattern        = regexp.MustCompile(`^\d{8,}( +\d{8,})+$`)
 	gs1Pattern             = regexp.MustCompile(`^01(\d{14})`)
 	// A UPC-A as printed under the bars, or with its leading zero dropped by a spreadsheet.
 	typedGTINPattern = regexp.MustCompile(`^(\d{11}|(\d[ -]?){11,13}\d)$`)
@@ -40,6 +41,29 @@ func NormalizeTypedBarcode(text string) string {
 		}
 	}
 	return NormalizeBarcode(text)
+}
+
+// IsGTINList reports whether text is several barcode numbers separated by spaces.
+func IsGTINList(text string) bool {
+	return gtinListPattern.MatchString(text)
+}
+
+// FormatBarcodes returns each GTIN-14 of keys as the EAN-8, UPC-A or EAN-13 that is printed on the box. Other keys are
+// unchanged.
+func FormatBarcodes(keys []string) []string {
+	return mapSlice(keys, formatBarcode)
+}
+
+func formatBarcode(key string) string {
+	if len(key) != gtinLength || !gtinPattern.MatchString(key) {
+		return key
+	}
+	for _, padding := range []string{"000000", "00", "0"} {
+		if printed, isPadded := strings.CutPrefix(key, padding); isPadded {
+			return printed
+		}
+	}
+	return key
 }
 
 func trimPayload(payload string) string {

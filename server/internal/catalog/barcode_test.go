@@ -70,3 +70,9 @@ func FuzzNormalizeBarcode(f *testing.F) {
 		}
 	})
 }
+
+func TestBarcodeKeysAreFormattedAsPrinted(t *testing.T) {
+	actual := catalog.FormatBarcodes([]string{"00000096385074", "00040000000129", "02100000001255", "10040000000126", "00-AZ"})
+
+	assertEqual(t, actual, []string{"96385074", "040000000129", "2100000001255", "10040000000126", "00-AZ"})
+}

@@ -27,7 +27,7 @@ var (
 	)
 	articlePolicy = newArticlePolicy()
 
-	linkPattern = regexp.MustCompile(`^(?i:https?://|mailto:|tel:)`)
+	linkPattern = regexp.MustCompile(`^(?i:https?://|mailto:|tel:).`)
 )
 
 // newMarkdownParser returns goldmark's default parser without raw HTML, so that text such as "<account number>" is
@@ -72,16 +72,16 @@ func RenderArticleBody(bodyMarkdown, videoURL string) (string, error) {
 	return body, nil
 }
 
-// collectImageURLs returns the address of each Markdown image under node.
-func collectImageURLs(node ast.Node) []string {
-	var urls []string
-	if image, ok := node.(*ast.Image); ok {
-		urls = append(urls, string(image.Destination))
+// collectNodes returns root and its descendants that have the type T, in document order.
+func collectNodes[T ast.Node](root ast.Node) []T {
+	var nodes []T
+	if node, isMatch := root.(T); isMatch {
+		nodes = append(nodes, node)
 	}
-	for child := node.FirstChild(); child != nil; child = child.NextSibling() {
-		urls = append(urls, collectImageURLs(child)...)
+	for child := root.FirstChild(); child != nil; child = child.NextSibling() {
+		nodes = append(nodes, collectNodes[T](child)...)
 	}
-	return urls
+	return nodes
 }
 
 func parseMarkdown(markdown string) ast.Node {

@@ -4,6 +4,8 @@ import (
 	"net/mail"
 	"regexp"
 	"strings"
+
+	"github.com/yuin/goldmark/ast"
 )
 
 const (
@@ -18,7 +20,7 @@ var (
 )
 
 func validateManufacturer(validator recordValidator, manufacturer Manufacturer) {
-	validator.checkRequiredText("name", "manufacturer’s name", manufacturer.Name, maxNameLength)
+	validator.checkRequiredText("name", "company name", manufacturer.Name, maxNameLength)
 	validator.checkRequiredText("lineAName", "name of the first line", manufacturer.LineAName, maxNameLength)
 	isValid := validator.checkRequiredText("lineBName", "name of the second line", manufacturer.LineBName, maxNameLength)
 	if isValid && strings.EqualFold(manufacturer.LineAName, manufacturer.LineBName) {
@@ -57,8 +59,15 @@ func validateArticleBody(validator recordValidator, article Article) {
 	if len(article.BodyRich) > maxArticleHTMLBytes {
 		validator.addError("bodyMarkdown", "The formatted text is too large for a phone. Split it into several articles.")
 	}
-	for _, imageURL := range collectImageURLs(parseMarkdown(article.BodyMarkdown)) {
-		if !isImageURL(imageURL) {
+	document := parseMarkdown(article.BodyMarkdown)
+	for _, link := range collectNodes[*ast.Link](document) {
+		if !linkPattern.Match(link.Destination) {
+			validator.addError("bodyMarkdown",
+				"Phones cannot open the link “%s”. Use a full address, such as https://example.com.", link.Destination)
+		}
+	}
+	for _, image := range collectNodes[*ast.Image](document) {
+		if imageURL := string(image.Destination); !isImageURL(imageURL) {
 			validator.addError("bodyMarkdown",
 				"Phones cannot show the image “%s”. Upload it, or use an address that starts with https://.", imageURL)
 		}
@@ -66,7 +75,7 @@ func validateArticleBody(validator recordValidator, article Article) {
 }
 
 func validateContact(validator recordValidator, contact Contact) {
-	validator.checkRequiredText("name", "name", contact.Name, maxNameLength)
+	validator.checkRequiredText("name", "role", contact.Name, maxNameLength)
 	validator.checkText("region", "region", contact.Region, maxNameLength)
 	if contact.Email != "" && validator.checkText("email", "email address", contact.Email, maxEmailLength) &&
 		!isEmailAddress(contact.Email) {

@@ -34,6 +34,16 @@ func TestContentValidation(t *testing.T) {
 			"article with a local image", withArticle("- ![Gauge](gauge.png)", ""),
 			"bodyMarkdown: Phones cannot show the image “gauge.png”. Upload it, or use an address that starts with https://.",
 		},
+		{"article with links", withArticle("[Site](https://example.com), [desk](mailto:a@example.com), www.example.com", ""), ""},
+		{
+			"link without a scheme", withArticle("[Site](www.example.com)", ""),
+			"bodyMarkdown: Phones cannot open the link “www.example.com”. Use a full address, such as https://example.com.",
+		},
+		{
+			"link with only a scheme", withArticle("[Site](https://)", ""),
+			"bodyMarkdown: Phones cannot open the link “https://”. Use a full address, such as https://example.com.",
+		},
+		{"contact without a role", catalog.Records{Contacts: []catalog.Contact{{}}}, "name: Enter the role."},
 		{
 			"video from plain http", withArticle("Text", "http://example.com/v"),
 			"videoUrl: The video link must start with https:// and have no spaces.",

@@ -77,6 +77,8 @@ func validateBarcode(validator recordValidator, barcode string) {
 	case scientificNotationPattern.MatchString(barcode):
 		validator.addError("barcodes", "The barcode %s was shortened to scientific notation by a spreadsheet, which lost "+
 			"digits. Format the column as text and enter the barcode again.", barcode)
+	case IsGTINList(barcode):
+		validator.addError("barcodes", "“%s” is several barcodes. Put each on a line of its own.", barcode)
 	case !printableASCIIPattern.MatchString(barcode) || strings.ContainsAny(barcode, listSeparators) ||
 		NormalizeTypedBarcode(barcode) != barcode:
 		validator.addError("barcodes", "The barcode %s contains characters that a barcode cannot have.", barcode)
@@ -130,7 +132,7 @@ func (state *planner) validateProductUniqueness() {
 		for _, barcode := range product.Barcodes {
 			if owner, ok := barcodeOwners[barcode]; ok {
 				validator.addCollision("barcodes", owner.upsertIndex,
-					"The barcode %s already belongs to %s.", barcode, owner.product.Describe())
+					"The barcode %s already belongs to %s.", formatBarcode(barcode), owner.product.Describe())
 			} else {
 				barcodeOwners[barcode] = productOwner{product, index}
 			}

@@ -1,5 +1,7 @@
 package catalog
 
+import "strings"
+
 const (
 	minModelYear          = 1900
 	maxModelYear          = 2100
@@ -14,7 +16,9 @@ func (state *planner) validateFitmentRule(validator recordValidator, rule Fitmen
 	if isYearFromValid && isYearToValid && rule.YearFrom > rule.YearTo {
 		validator.addError("yearTo", "The last year, %d, is before the first year, %d.", rule.YearTo, rule.YearFrom)
 	}
-	validator.checkText("trim", "trim", rule.Trim, maxNameLength)
+	if rule.Trim != "" {
+		checkVehicleName(validator, "trim", rule.Trim)
+	}
 	checkChoice(validator, "rimType", "rim type", rule.RimType, rimTypeOrder...)
 	hasClipStyle := state.checkClipStyleExists(validator, rule.ClipStyleCode)
 	validator.checkText("note", "note", rule.Note, maxNoteLength)
@@ -33,11 +37,14 @@ func (state *planner) validateFitmentRule(validator recordValidator, rule Fitmen
 	}
 }
 
+// checkVehicleName rejects a list. It would match no vehicle, so a general rule's clip style would be shown in its place.
 func checkVehicleName(validator recordValidator, field, name string) {
 	if NormalizeVehicleName(name) == "" {
 		name = ""
 	}
-	validator.checkRequiredText(field, field, name, maxNameLength)
+	if validator.checkRequiredText(field, field, name, maxNameLength) && strings.ContainsAny(name, listSeparators) {
+		validator.addError(field, "“%s” is a list. A rule names one %[2]s, so add a rule for each.", name, field)
+	}
 }
 
 func checkModelYear(validator recordValidator, field, label string, year int) bool {

@@ -39,6 +39,8 @@ func TestRuleValidation(t *testing.T) {
 		{"a single year", setYears(2018, 2018), ""},
 		{"a tool of another clip style", setProductIDs("gauge"), ""},
 		{"a dash as the model", func(rule *catalog.FitmentRule) { rule.Model = "-" }, "model: Enter the model."},
+		{"a trim with a slash", setTrim("R/T"), ""},
+		{"a list of trims", setTrim("LX, EX"), "trim: “LX, EX” is a list. A rule names one trim, so add a rule for each."},
 		{"reversed years", setYears(2022, 2018), "yearTo: The last year, 2018, is before the first year, 2022."},
 		{"a two-digit year", setYears(18, 2022), "yearFrom: The first year must have four digits, from 1900 to 2100."},
 		{"no rim type", setRimType(""), "rimType: Choose the rim type."},

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"context"
 	"errors"
+	"fmt"
 	"net/http"
 	"net/url"
 	"strings"
@@ -76,6 +77,35 @@ func TestImportProblemsAreListedByRowAndColumn(t *testing.T) {
 
 	assertEqual(t, page.listTexts("tbody td"), []string{"2", "category", "“gadget” isn’t clip, adhesive, tool or other."})
 	assertEqual(t, page.Find("form.action-bar").Length(), 0)
+}
+
+func TestImportProblemsOnSeveralPagesAreCountedByColumn(t *testing.T) {
+	lines := []string{"partNumber,name,line,category,boxQty"}
+	for index := range pageSize {
+		lines = append(lines, fmt.Sprintf("NEW-%d,,lineA,tool,1", index))
+	}
+	lines = append(lines, "LAST,Last,lineA,tool,")
+
+	page := startServer(t).signIn().uploadProducts(strings.Join(lines, "\n"))
+
+	assertEqual(t, page.listTexts("#problems-by-column tbody tr"),
+		[]string{"25 name Row 2: Enter the name.", "1 boxQty Row 27: Enter a whole number."})
+}
+
+func TestFileWithProblemsCanBeCheckedAgainAfterACatalogEdit(t *testing.T) {
+	client := startServer(t).signIn()
+	problemsPage := client.uploadProducts(strings.Replace(importedProductsCSV, "lineA", "Apex", 1))
+	client.saveForm("/manufacturer", url.Values{"name": {"Example Weights"}, "lineAName": {"Apex"}})
+
+	page := client.waitForImportJob(client.submitForm(problemsPage, nil))
+
+	assertEqual(t, page.getText("h1"), "Review the import")
+}
+
+func TestImportPreviewWarnsOfClipsThatNoRuleCanFind(t *testing.T) {
+	page := startServer(t).signIn().uploadProducts(importedProductsCSV)
+
+	assertEqual(t, page.getText("#unmatchable-clips strong"), "1 clip-on weight has no clip style or no rim type")
 }
 
 func TestRunningImportShowsItsProgress(t *testing.T) {

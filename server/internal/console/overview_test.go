@@ -21,6 +21,14 @@ func TestOverviewMarksACompletedSetupStep(t *testing.T) {
 	assertEqual(t, client.get("/").getText(".setup-steps li:has(.badge) strong"), "Name your company and its two product lines")
 }
 
+func TestSetupStepsStayUntilThereIsAContact(t *testing.T) {
+	_, client := startSeededServer(t)
+
+	client.submitForm(client.get("/contacts/delete?id=order-desk"), nil)
+
+	assertEqual(t, client.get("/").getText(".setup-steps li:not(:has(.badge)) strong"), "Add a contact for orders")
+}
+
 func TestOverviewOfAFilledCatalogShowsItsVersionAndSize(t *testing.T) {
 	_, client := startSeededServer(t)
 

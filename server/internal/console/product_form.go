@@ -45,10 +45,6 @@ func (c *Console) newProductEditor() *recordEditor {
 
 func (c *Console) loadProduct(ctx context.Context, id string) (storedRecord, error) {
 	product, err := c.Catalog.GetProduct(ctx, id)
-	barcodes := make([]string, len(product.Barcodes))
-	for index, key := range product.Barcodes {
-		barcodes[index] = formatBarcode(key)
-	}
 	return storedRecord{title: product.PartNumber, version: product.Version, values: url.Values{
 		"partNumber":    {product.PartNumber},
 		"name":          {product.Name},
@@ -60,7 +56,7 @@ func (c *Console) loadProduct(ctx context.Context, id string) (storedRecord, err
 		"clipStyleCode": {product.ClipStyleCode},
 		"rimTypes":      convertStrings[string](product.RimTypes),
 		"boxQty":        {strconv.Itoa(product.BoxQty)},
-		"barcodes":      {strings.Join(barcodes, "\n")},
+		"barcodes":      {strings.Join(catalog.FormatBarcodes(product.Barcodes), "\n")},
 		"articleIds":    product.ArticleIDs,
 		"active":        formatCheckbox(product.Active),
 		"line":          {string(product.Line)},
@@ -135,14 +131,4 @@ func formatStampedWeight(product catalog.Product) string {
 		return ""
 	}
 	return strconv.FormatFloat(catalog.ConvertFromGrams(*product.WeightGrams, product.NominalUnit), 'f', -1, 64)
-}
-
-// formatBarcode returns a GTIN-14 key as the UPC-A or EAN-13 that is printed on the box. Other keys are unchanged.
-func formatBarcode(key string) string {
-	for _, padding := range []string{"00", "0"} {
-		if printed, isPadded := strings.CutPrefix(key, padding); isPadded && catalog.NormalizeBarcode(printed) == key {
-			return printed
-		}
-	}
-	return key
 }

@@ -26,7 +26,6 @@ var (
 	datePattern          = regexp.MustCompile(
 		`^(\d\d?-` + monthNames + `(-\d+)?|` + monthNames + `-\d\d|\d\d?/\d\d?/\d{4}|(19|20)\d\d-[01]\d-[0-3]\d)$`)
 	decoratedGTINPattern = regexp.MustCompile(`^'?(\d{8,14})([.,]0+)?$`)
-	spacedGTINsPattern   = regexp.MustCompile(`^\d{8,}( +\d{8,})+$`)
 
 	placeholders = []string{"", "-", "–", "—", "n/a", "none"}
 	errorValues  = []string{"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!", "#SPILL!", "#CALC!", "#ERROR!"}
@@ -157,6 +156,10 @@ func formatList[V ~string](values []V) string {
 	return strings.Join(items, listSeparator)
 }
 
+func formatBarcodes(keys []string) string {
+	return formatList(catalog.FormatBarcodes(keys))
+}
+
 // parseBarcodes examines the whole cell first, because splitting at commas would turn one formatted number into several
 // plausible text barcodes.
 func parseBarcodes(cell string) ([]string, error) {
@@ -166,7 +169,7 @@ func parseBarcodes(cell string) ([]string, error) {
 		return nil, err
 	case groupedDigitsPattern.MatchString(cell):
 		return nil, newCellError(cell, "has thousands separators. "+textColumnHint)
-	case spacedGTINsPattern.MatchString(cell):
+	case catalog.IsGTINList(cell):
 		cell = strings.Join(strings.Fields(cell), listSeparator)
 	default:
 		cell = decoratedGTINPattern.ReplaceAllString(cell, "$1")
@@ -178,6 +181,8 @@ func parseBarcodes(cell string) ([]string, error) {
 type enumeration[V ~string] struct {
 	// choices lists the values for an error message.
 	choices string
+	// hint is an optional sentence that follows the message about an unknown value.
+	hint string
 	// valuesByKeyword is keyed by spreadsheet.NormalizeKeyword. The key "" gives the value of an empty cell.
 	valuesByKeyword map[string]V
 }
@@ -191,12 +196,12 @@ func (values enumeration[V]) parse(cell string) (V, error) {
 	case cell == "":
 		return "", cellError("Enter " + values.choices + ".")
 	default:
-		return "", newCellError(cell, "isn’t "+values.choices+".")
+		return "", newCellError(cell, strings.TrimSpace("isn’t "+values.choices+". "+values.hint))
 	}
 }
 
-var rimTypes = enumeration[catalog.RimType]{"steel, alloy or any", map[string]catalog.RimType{
+var rimTypes = enumeration[catalog.RimType]{choices: "steel, alloy or any", valuesByKeyword: map[string]catalog.RimType{
 	"steel": catalog.RimSteel, "steelrims": catalog.RimSteel,
-	"alloy": catalog.RimAlloy, "alloyrims": catalog.RimAlloy,
-	"any": catalog.RimAny, "anyrim": catalog.RimAny,
+	"alloy": catalog.RimAlloy, "alloyrims": catalog.RimAlloy, "aluminum": catalog.RimAlloy, "aluminium": catalog.RimAlloy,
+	"any": catalog.RimAny, "anyrim": catalog.RimAny, "all": catalog.RimAny,
 }}

@@ -11,9 +11,6 @@ const (
 	partNumbersColumn = "partNumbers"
 )
 
-// ruleKeyColumnNames are required in a file without an id column. An absent trim column means no trim.
-var ruleKeyColumnNames = []string{"make", "model", "yearFrom", "yearTo", "rimType"}
-
 var everyTrimSpellings = []string{"all", "all trims", "any", "*"}
 
 type rule = catalog.FitmentRule

@@ -62,6 +62,13 @@ func TestNewRuleCanTakeTheKeyThatAnotherRowVacates(t *testing.T) {
 	assertEqual(t, listStatuses(report), []catalog.Status{catalog.StatusAdded, catalog.StatusChanged})
 }
 
+func TestConsoleLabelsAndCommonNamesServeAsFitmentHeaders(t *testing.T) {
+	report := openSampleCatalog(t).previewLines(t, importer.Fitment,
+		"Make,Model,Submodel,First year,Last year,Wheel type,Clip style", "Honda,Accord,Sport,2018,2025,Aluminum,MC")
+
+	assertEqual(t, report.Rows[0].Label, "2018–2025 Honda Accord Sport, alloy rims · MC")
+}
+
 func TestTrimCalledAllMeansNoTrim(t *testing.T) {
 	report := openSampleCatalog(t).previewLines(t, importer.Fitment, "trim,"+ruleHeader,
 		"All,Honda,Accord,2018,2025,alloy,FN",

@@ -54,12 +54,12 @@ type Options struct {
 // Import applies every row of file as one catalog version. If the report has problems, it applied nothing. It returns
 // catalog.ErrCatalogChanged when the catalog is not at options.RequiredVersion, or changes during the import.
 func Import(ctx context.Context, store CatalogStore, file File, options Options) (Report, error) {
-	table, err := spreadsheet.Read(file.Content, file.Encoding, ListColumnNames(file.Subject))
+	table, err := spreadsheet.Read(file.Content, file.Encoding, listRequestedColumns(file.Subject))
 	if err == nil {
 		err = checkTable(file.Subject, table)
 	}
 	if problem, isProblem := errors.AsType[spreadsheet.Problem](err); isProblem {
-		return Report{Problems: []spreadsheet.Problem{problem}}, nil
+		return Report{Summary: Summary{IgnoredHeaders: table.IgnoredHeaders}, Problems: []spreadsheet.Problem{problem}}, nil
 	}
 	if err != nil {
 		return Report{}, fmt.Errorf("read %s: %w", file.Name, err)
@@ -91,35 +91,6 @@ func Import(ctx context.Context, store CatalogStore, file File, options Options)
 		return Report{}, err
 	}
 	return changes.buildReport(result), nil
-}
-
-// ListColumnNames returns the columns of subject in the order of an export.
-func ListColumnNames(subject Subject) []string {
-	var names []string
-	for _, layout := range buildSheet(subject, &snapshot{}).Columns {
-		names = append(names, layout.Name)
-	}
-	return names
-}
-
-// checkTable reports a table that has no rows, or lacks the columns that identify a record.
-func checkTable(subject Subject, table spreadsheet.Table) error {
-	keyColumnNames := []string{partNumberColumn}
-	if subject == Fitment {
-		keyColumnNames = ruleKeyColumnNames
-		if findColumn(table, idColumn) >= 0 {
-			keyColumnNames = nil
-		}
-	}
-	for _, name := range keyColumnNames {
-		if findColumn(table, name) < 0 {
-			return spreadsheet.Problem{Message: fmt.Sprintf("The header has no %s column. A %s file needs one.", name, subject)}
-		}
-	}
-	if len(table.Rows) == 0 && len(table.Problems) == 0 {
-		return spreadsheet.Problem{Message: "The file has no rows below its header."}
-	}
-	return nil
 }
 
 func buildPlan(subject Subject, table spreadsheet.Table, stored *snapshot) *plan {

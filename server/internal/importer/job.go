@@ -48,7 +48,8 @@ type Job struct {
 // JobResult is the result of a job's last finished run.
 type JobResult struct {
 	Summary
-	ProblemCount int
+	ProblemCount     int
+	ProblemsByColumn []ColumnProblems
 	// ReplacesStalePreview is true when the catalog changed after the confirmed preview, so nothing was imported.
 	ReplacesStalePreview bool
 }

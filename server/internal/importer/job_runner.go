@@ -33,11 +33,11 @@ type JobRunner struct {
 	JobStore
 	catalogStore CatalogStore
 	logger       *slog.Logger
-	// slot admits one run at a time, because a run holds its whole file and the stored records in memory.
-	slot      *semaphore.Weighted
-	lifetime  context.Context
-	cancel    context.CancelFunc
-	waitGroup sync.WaitGroup
+	// runSemaphore admits one run at a time, because a run holds its whole file and the stored records in memory.
+	runSemaphore *semaphore.Weighted
+	lifetime     context.Context
+	cancel       context.CancelFunc
+	waitGroup    sync.WaitGroup
 }
 
 // NewJobRunner returns a runner, which the caller must close.
@@ -45,7 +45,7 @@ func NewJobRunner(jobStore JobStore, catalogStore CatalogStore, logger *slog.Log
 	lifetime, cancel := context.WithCancel(context.Background())
 	return &JobRunner{
 		JobStore: jobStore, catalogStore: catalogStore, logger: logger,
-		slot: semaphore.NewWeighted(1), lifetime: lifetime, cancel: cancel,
+		runSemaphore: semaphore.NewWeighted(1), lifetime: lifetime, cancel: cancel,
 	}
 }
 
@@ -91,10 +91,11 @@ func (runner *JobRunner) Apply(ctx context.Context, id string, previewRun int, e
 	return runner.restart(ctx, job, JobApplying, editor)
 }
 
-// Recheck previews an interrupted job again. It does nothing in any other state.
+// Recheck previews a job again if it was interrupted or has problems, which an edit of the catalog can resolve.
 func (runner *JobRunner) Recheck(ctx context.Context, id string) error {
 	job, err := runner.GetJob(ctx, id)
-	if err != nil || job.State != JobInterrupted {
+	hasProblems := job.State == JobPreviewed && job.ProblemCount > 0
+	if err != nil || (job.State != JobInterrupted && !hasProblems) {
 		return err
 	}
 	return runner.restart(ctx, job, JobChecking, "")
@@ -152,10 +153,10 @@ func (runner *JobRunner) execute(ctx context.Context, job Job, editor string, on
 			err = fmt.Errorf("panic: %v\n%s", value, debug.Stack())
 		}
 	}()
-	if err := runner.slot.Acquire(ctx, 1); err != nil {
+	if err := runner.runSemaphore.Acquire(ctx, 1); err != nil {
 		return err
 	}
-	defer runner.slot.Release(1)
+	defer runner.runSemaphore.Release(1)
 	file, err := runner.GetJobFile(ctx, job.ID)
 	if err != nil {
 		return err
@@ -180,7 +181,12 @@ func (runner *JobRunner) execute(ctx context.Context, job Job, editor string, on
 		return err
 	}
 	job.State = JobPreviewed
-	job.JobResult = JobResult{Summary: report.Summary, ProblemCount: len(report.Problems), ReplacesStalePreview: isApplying}
+	job.JobResult = JobResult{
+		Summary:              report.Summary,
+		ProblemCount:         len(report.Problems),
+		ProblemsByColumn:     groupProblemsByColumn(report.Problems),
+		ReplacesStalePreview: isApplying,
+	}
 	return runner.FinishRun(ctx, job, report.Rows, report.Problems)
 }
 

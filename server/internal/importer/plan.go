@@ -21,11 +21,12 @@ var columnNamesByField = map[string]string{
 
 // plan is the upserts that a table asks for, with what is needed to relate their results to its rows.
 type plan struct {
-	kind          catalog.Kind
-	table         spreadsheet.Table
-	upserts       catalog.Records
-	newClipStyles []NewClipStyle
-	problems      []spreadsheet.Problem
+	kind             catalog.Kind
+	table            spreadsheet.Table
+	upserts          catalog.Records
+	newClipStyles    []NewClipStyle
+	unmatchableClips UnmatchableClips
+	problems         []spreadsheet.Problem
 	// rowNumbers, getLabel and listChanges are indexed like the upserts of kind.
 	rowNumbers  []int
 	getLabel    func(index int) string
@@ -78,7 +79,7 @@ func (p *plan) buildReport(result catalog.BatchResult) Report {
 		report.Problems = p.problems
 		return report
 	}
-	report.NewClipStyles = p.newClipStyles
+	report.NewClipStyles, report.UnmatchableClips = p.newClipStyles, p.unmatchableClips
 	report.Rows = make([]RowResult, len(p.rowNumbers))
 	for index, outcome := range result.Outcomes[p.kind] {
 		row := RowResult{RowNumber: p.rowNumbers[index], Status: outcome.Status, Label: p.getLabel(index)}

@@ -15,17 +15,19 @@ const (
 )
 
 var (
-	categories = enumeration[catalog.Category]{"clip, adhesive, tool or other", map[string]catalog.Category{
-		"clip": catalog.CategoryClip, "clipon": catalog.CategoryClip, "cliponweight": catalog.CategoryClip,
-		"adhesive": catalog.CategoryAdhesive, "adhesiveweight": catalog.CategoryAdhesive, "tape": catalog.CategoryAdhesive,
+	categories = enumeration[catalog.Category]{choices: "clip, adhesive, tool or other", valuesByKeyword: map[string]catalog.Category{
+		"clip": catalog.CategoryClip, "clipon": catalog.CategoryClip,
+		"cliponweight": catalog.CategoryClip, "cliponweights": catalog.CategoryClip,
+		"adhesive": catalog.CategoryAdhesive, "tape": catalog.CategoryAdhesive, "stickon": catalog.CategoryAdhesive,
+		"adhesiveweight": catalog.CategoryAdhesive, "adhesiveweights": catalog.CategoryAdhesive,
 		"tool": catalog.CategoryTool, "tools": catalog.CategoryTool,
 		"other": catalog.CategoryOther, "otherpart": catalog.CategoryOther,
 	}}
-	materials = enumeration[catalog.Material]{"zinc, steel, lead or n/a", map[string]catalog.Material{
+	materials = enumeration[catalog.Material]{choices: "zinc, steel, lead or n/a", valuesByKeyword: map[string]catalog.Material{
 		"zinc": catalog.MaterialZinc, "steel": catalog.MaterialSteel, "lead": catalog.MaterialLead,
 		"na": catalog.MaterialNone, "": catalog.MaterialNone,
 	}}
-	units = enumeration[catalog.WeightUnit]{"g or oz", map[string]catalog.WeightUnit{
+	units = enumeration[catalog.WeightUnit]{choices: "g or oz", valuesByKeyword: map[string]catalog.WeightUnit{
 		"g": catalog.UnitGram, "gram": catalog.UnitGram, "grams": catalog.UnitGram,
 		"oz": catalog.UnitOunce, "ounce": catalog.UnitOunce, "ounces": catalog.UnitOunce,
 		"": "",
@@ -73,7 +75,7 @@ func listProductColumns(manufacturer catalog.Manufacturer, usesDecimalPoint bool
 		newIntegerColumn("boxQty", func(row *productRow) *int { return &row.BoxQty }),
 		newParsedColumn("rimTypes", 12, func(row *productRow) *[]catalog.RimType { return &row.RimTypes }, formatList, parseRimTypes).
 			acceptPlaceholders(),
-		newParsedColumn("barcodes", 32, func(row *productRow) *[]string { return &row.Barcodes }, formatList, parseBarcodes).
+		newParsedColumn("barcodes", 32, func(row *productRow) *[]string { return &row.Barcodes }, formatBarcodes, parseBarcodes).
 			acceptPlaceholders(),
 		newTextColumn("clipStyleCode", 14, func(row *productRow) *string { return &row.ClipStyleCode }).acceptPlaceholders(),
 		newTextColumn("series", 24, func(row *productRow) *string { return &row.Series }).acceptPlaceholders(),
@@ -90,7 +92,10 @@ func newLineColumn(manufacturer catalog.Manufacturer) column[productRow] {
 		catalog.LineB: cmp.Or(manufacturer.LineBName, string(catalog.LineB)),
 	}
 	keywordA, keywordB := spreadsheet.NormalizeKeyword(names[catalog.LineA]), spreadsheet.NormalizeKeyword(names[catalog.LineB])
-	lines := enumeration[catalog.Line]{valuesByKeyword: map[string]catalog.Line{"linea": catalog.LineA, "lineb": catalog.LineB}}
+	lines := enumeration[catalog.Line]{
+		hint:            "The lines are named under Manufacturer in the console.",
+		valuesByKeyword: map[string]catalog.Line{"linea": catalog.LineA, "lineb": catalog.LineB},
+	}
 	if keywordA == keywordB || keywordA == "" || keywordB == "" {
 		// Names such as "Pro" and "Pro+" have one keyword, so they cannot identify a line.
 		names = map[catalog.Line]string{catalog.LineA: string(catalog.LineA), catalog.LineB: string(catalog.LineB)}

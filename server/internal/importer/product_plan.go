@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"cmp"
 	"fmt"
 
 	"rimwise/server/internal/catalog"
@@ -43,6 +44,7 @@ func planProducts(table spreadsheet.Table, stored *snapshot) *plan {
 	}
 
 	result.addClipStyles(stored.clipStyles)
+	result.countUnmatchableClips()
 	result.getLabel = func(index int) string {
 		product := &result.upserts.Products[index]
 		return product.PartNumber + " · " + product.Name
@@ -79,5 +81,14 @@ func (p *plan) addClipStyles(storedStyles []catalog.ClipStyle) {
 			p.upserts.ClipStyles = append(p.upserts.ClipStyles, catalog.ClipStyle{Code: code, Name: code})
 		}
 		p.newClipStyles[indexesByCode[code]].ProductCount++
+	}
+}
+
+func (p *plan) countUnmatchableClips() {
+	for index, product := range p.upserts.Products {
+		if product.Active && product.Category == catalog.CategoryClip && (product.ClipStyleCode == "" || len(product.RimTypes) == 0) {
+			p.unmatchableClips.Count++
+			p.unmatchableClips.FirstRowNumber = cmp.Or(p.unmatchableClips.FirstRowNumber, p.rowNumbers[index])
+		}
 	}
 }

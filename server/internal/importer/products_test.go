@@ -98,6 +98,35 @@ func TestProductSpellingsMatchTheStoredValue(t *testing.T) {
 	}
 }
 
+func TestConsoleLabelsAndCommonNamesServeAsProductHeaders(t *testing.T) {
+	report := openSampleCatalog(t).previewLines(t, importer.Products,
+		"Part #,Pieces per box,UPC,Clip Style,Rim Type", "AZ-MC050,50,40000000013,AW,All")
+
+	assertEqual(t, report.Rows[0].Changes, []importer.CellChange{
+		{ColumnName: "boxQty", Before: "25", After: "50"},
+		{ColumnName: "barcodes", Before: "040000100027", After: "040000000013"},
+		{ColumnName: "clipStyleCode", Before: "MC", After: "AW"},
+		{ColumnName: "rimTypes", Before: "alloy", After: "any"},
+	})
+}
+
+func TestClipsThatNoRuleCanFindAreCounted(t *testing.T) {
+	report := openSampleCatalog(t).previewLines(t, importer.Products, requiredProductHeader+",clipStyleCode,rimTypes,active",
+		"NEW-1,Complete,Apex,clip,25,MC,alloy,yes",
+		"NEW-2,No rim type,Apex,clip,25,MC,,yes",
+		"NEW-3,No clip style,Apex,clip,25,,alloy,yes",
+		"NEW-4,Discontinued,Apex,clip,25,,,no",
+		"NEW-5,Hammer,Apex,tool,1,,,yes")
+
+	assertEqual(t, report.UnmatchableClips, importer.UnmatchableClips{Count: 2, FirstRowNumber: 3})
+}
+
+func TestFileWithoutAKeyColumnListsItsUnknownHeaders(t *testing.T) {
+	report := openSampleCatalog(t).previewLines(t, importer.Products, "Catalog code,name,boxQty", "A-1,New,1")
+
+	assertEqual(t, report.IgnoredHeaders, []string{"Catalog code"})
+}
+
 func TestSpaceGroupsThousands(t *testing.T) {
 	report := openSampleCatalog(t).previewLines(t, importer.Products, "partNumber;boxQty", "AZ-MC050;1\u00a0000")
 
@@ -139,8 +168,9 @@ func TestProductProblemsNameTheirCause(t *testing.T) {
 			[]string{"partNumber,name,line,category", "NEW-1,New,Apex,tool"}, []string{"Row 2, boxQty: …no such column"}},
 		"several problems": {
 			[]string{requiredProductHeader, "NEW-1,,Apex,tool,1", "NEW-2,New,Other,gadget,1"},
-			[]string{"Row 2, name:", "Row 3, line: “Other” isn’t Apex or Forge.", "Row 3, category:"}},
+			[]string{"Row 2, name:", "Row 3, line: “Other” isn’t Apex or Forge.…under Manufacturer", "Row 3, category:"}},
 		"no part number column": {[]string{"name,boxQty", "New,1"}, []string{"The header has no partNumber column."}},
+		"fitment file":          {[]string{ruleHeader, "Tesla,S,2018,2020,alloy,MC"}, []string{"The header has no…import it as fitment."}},
 		"no rows":               {[]string{requiredProductHeader}, []string{"The file has no rows"}},
 	}
 	for name, testCase := range cases {

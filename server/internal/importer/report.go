@@ -1,6 +1,8 @@
 package importer
 
 import (
+	"slices"
+
 	"rimwise/server/internal/catalog"
 	"rimwise/server/internal/spreadsheet"
 )
@@ -17,12 +19,13 @@ type Report struct {
 // Summary is the part of a Report whose size does not depend on the row count.
 type Summary struct {
 	// Version is the catalog version after the import. For a dry run it is the version that the rows were compared with.
-	Version        catalog.Version
-	AddedCount     int
-	ChangedCount   int
-	UnchangedCount int
-	NewClipStyles  []NewClipStyle
-	IgnoredHeaders []string
+	Version          catalog.Version
+	AddedCount       int
+	ChangedCount     int
+	UnchangedCount   int
+	NewClipStyles    []NewClipStyle
+	IgnoredHeaders   []string
+	UnmatchableClips UnmatchableClips
 }
 
 // WriteCount returns the number of rows that add or change a record.
@@ -40,6 +43,32 @@ type NewClipStyle struct {
 	Code           string
 	FirstRowNumber int
 	ProductCount   int
+}
+
+// UnmatchableClips counts the rows that leave an active clip-on weight without a clip style or a rim type. A fitment rule
+// finds such a weight only by listing it.
+type UnmatchableClips struct {
+	Count          int
+	FirstRowNumber int
+}
+
+// ColumnProblems counts the problems of one column.
+type ColumnProblems struct {
+	Count int
+	First spreadsheet.Problem
+}
+
+// groupProblemsByColumn returns one group for each column that has problems, in the order of their first problems.
+func groupProblemsByColumn(problems []spreadsheet.Problem) (groups []ColumnProblems) {
+	for _, problem := range problems {
+		index := slices.IndexFunc(groups, func(group ColumnProblems) bool { return group.First.ColumnName == problem.ColumnName })
+		if index < 0 {
+			groups = append(groups, ColumnProblems{Count: 1, First: problem})
+		} else {
+			groups[index].Count++
+		}
+	}
+	return groups
 }
 
 // RowResult is the effect of one row.

@@ -36,7 +36,7 @@ func FuzzRowParser(f *testing.F) {
 		if isFitment {
 			subject = Fitment
 		}
-		table, err := spreadsheet.Read(content, spreadsheet.UTF8, ListColumnNames(subject))
+		table, err := spreadsheet.Read(content, spreadsheet.UTF8, listRequestedColumns(subject))
 		if err == nil {
 			err = checkTable(subject, table)
 		}
@@ -80,7 +80,7 @@ func assertExportHasRowCount(t *testing.T, stored *snapshot, expected int) {
 	if err := spreadsheet.Write(&exported, spreadsheet.CSV, buildSheet(Products, stored)); err != nil {
 		t.Fatalf("write export: %v", err)
 	}
-	table, err := spreadsheet.Read(exported.Bytes(), spreadsheet.UTF8, ListColumnNames(Products))
+	table, err := spreadsheet.Read(exported.Bytes(), spreadsheet.UTF8, listRequestedColumns(Products))
 	if actual := len(table.Rows); err != nil || actual != expected {
 		t.Errorf("export has %d rows and error %v, expected %d rows", actual, err, expected)
 	}

@@ -51,11 +51,11 @@ func collectRecords[T any](sequence iter.Seq2[T, error]) ([]T, error) {
 }
 
 func indexRecords[K comparable, T any](records []T, getKey func(T) K) map[K]*T {
-	index := make(map[K]*T, len(records))
-	for position := range records {
-		index[getKey(records[position])] = &records[position]
+	recordsByKey := make(map[K]*T, len(records))
+	for index := range records {
+		recordsByKey[getKey(records[index])] = &records[index]
 	}
-	return index
+	return recordsByKey
 }
 
 func (stored *snapshot) indexProductsByPartNumber() map[string]*catalog.Product {

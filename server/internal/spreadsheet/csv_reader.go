@@ -14,7 +14,7 @@ var (
 	newlineReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 )
 
-func readCSV(content []byte, encoding Encoding, columnNames []string) (Table, error) {
+func readCSV(content []byte, encoding Encoding, requested []RequestedColumn) (Table, error) {
 	decoded, err := encoding.decode(content)
 	if err != nil {
 		return Table{}, fmt.Errorf("decode CSV as %s: %w", encoding, err)
@@ -22,9 +22,9 @@ func readCSV(content []byte, encoding Encoding, columnNames []string) (Table, er
 	// A byte order mark selects a decoder that passes invalid UTF-8 through.
 	text := newlineReplacer.Replace(strings.ToValidUTF8(string(decoded), "\ufffd"))
 
-	source, delimiter := findCSVHeader(text, columnNames)
+	source, delimiter := findCSVHeader(text, requested)
 	if !source.isFound() {
-		return Table{}, newMissingHeaderProblem(columnNames)
+		return Table{}, newMissingHeaderProblem(requested)
 	}
 	table, err := newTable(source)
 	if err != nil {
@@ -38,7 +38,7 @@ func readCSV(content []byte, encoding Encoding, columnNames []string) (Table, er
 }
 
 // findCSVHeader returns the row and the delimiter that yield the most requested columns.
-func findCSVHeader(text string, columnNames []string) (best header, bestDelimiter rune) {
+func findCSVHeader(text string, requested []RequestedColumn) (best header, bestDelimiter rune) {
 	for _, delimiter := range delimiters {
 		reader := newRecordReader(text, delimiter)
 		for {
@@ -46,7 +46,7 @@ func findCSVHeader(text string, columnNames []string) (best header, bestDelimite
 			if errors.Is(err, io.EOF) || rowNumber > headerSearchRowCount {
 				break
 			}
-			if candidate := parseHeader(rowNumber, cells, columnNames); candidate.outranks(best) {
+			if candidate := parseHeader(rowNumber, cells, requested); candidate.outranks(best) {
 				best, bestDelimiter = candidate, delimiter
 			}
 		}

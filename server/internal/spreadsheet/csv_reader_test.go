@@ -13,21 +13,23 @@ func TestCSVVariantsReadLikeACleanFile(t *testing.T) {
 	utf16, err := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().String(clean)
 	requireNoError(t, err)
 	variants := map[string]string{
-		"byte order mark":      "\ufeff" + clean,
-		"UTF-16":               utf16,
-		"CRLF":                 strings.ReplaceAll(clean, "\n", "\r\n"),
-		"CR":                   strings.ReplaceAll(clean, "\n", "\r"),
-		"semicolons":           strings.ReplaceAll(clean, ",", ";"),
-		"tabs":                 strings.ReplaceAll(clean, ",", "\t"),
-		"separator line":       "sep=;\n" + strings.ReplaceAll(clean, ",", ";"),
-		"title":                "Name, spring \"list\"\n\n" + clean,
-		"empty rows":           "partNumber,name,weight\n,,\nA-1,Póster,\n\n , ,,,\nB-2,Clip,5",
-		"repeated header":      clean + "partNumber,name,weight\n",
-		"header spelling":      "PART_NUMBER, Name ,weight*\nA-1,Póster,\nB-2,Clip,5\n",
-		"extra columns":        "price,partNumber,name,,weight\n1,A-1,Póster,,\n2,B-2,Clip,x,5\n",
-		"stray spaces":         "partNumber,name,weight\n A-1\u00a0, \"Póster\", \n\u200bB-2,Clip ,5\n",
-		"omitted last cell":    "partNumber,name,weight\nA-1,Póster\nB-2,Clip,5\n",
-		"text formula wrapper": "partNumber,name,weight\n=\"A-1\",Póster,\nB-2,Clip,5\n",
+		"byte order mark":       "\ufeff" + clean,
+		"UTF-16":                utf16,
+		"CRLF":                  strings.ReplaceAll(clean, "\n", "\r\n"),
+		"CR":                    strings.ReplaceAll(clean, "\n", "\r"),
+		"semicolons":            strings.ReplaceAll(clean, ",", ";"),
+		"tabs":                  strings.ReplaceAll(clean, ",", "\t"),
+		"separator line":        "sep=;\n" + strings.ReplaceAll(clean, ",", ";"),
+		"title":                 "Name, spring \"list\"\n\n" + clean,
+		"empty rows":            "partNumber,name,weight\n,,\nA-1,Póster,\n\n , ,,,\nB-2,Clip,5",
+		"repeated header":       clean + "partNumber,name,weight\n",
+		"header spelling":       "PART_NUMBER, Name ,weight*\nA-1,Póster,\nB-2,Clip,5\n",
+		"alias":                 "Part #,name,weight\nA-1,Póster,\nPart #,name,weight\nB-2,Clip,5\n",
+		"alias beside the name": "SKU,partNumber,name,weight\n1,A-1,Póster,\n2,B-2,Clip,5\n",
+		"extra columns":         "price,partNumber,name,,weight\n1,A-1,Póster,,\n2,B-2,Clip,x,5\n",
+		"stray spaces":          "partNumber,name,weight\n A-1\u00a0, \"Póster\", \n\u200bB-2,Clip ,5\n",
+		"omitted last cell":     "partNumber,name,weight\nA-1,Póster\nB-2,Clip,5\n",
+		"text formula wrapper":  "partNumber,name,weight\n=\"A-1\",Póster,\nB-2,Clip,5\n",
 	}
 	for name, content := range variants {
 		t.Run(name, func(t *testing.T) {
@@ -58,7 +60,7 @@ func TestUnknownHeadersAreReported(t *testing.T) {
 }
 
 func TestWindows1252IsDecodedWhenChosen(t *testing.T) {
-	table, err := Read([]byte("partNumber,name\nA,P\xf3ster \x96 \xbc\n"), Windows1252, testColumnNames)
+	table, err := Read([]byte("partNumber,name\nA,P\xf3ster \x96 \xbc\n"), Windows1252, testColumns)
 
 	requireNoError(t, err)
 	assertEqual(t, listCells(table), [][]string{{"A", "Póster – ¼"}})
@@ -88,6 +90,7 @@ func TestUnusableFilesAreRefused(t *testing.T) {
 		"empty":            {"", "No header row"},
 		"no header":        {"A,a,5\n", "No header row"},
 		"duplicate column": {"name,partNumber,Name\n", "Row 1, name: The header has this column twice"},
+		"two aliases":      {"Part #,SKU,name\n", "twice, as “Part #” and “SKU”"},
 		"legacy workbook":  {"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "old .xls workbook"},
 		"too many rows":    {"partNumber,name\n" + strings.Repeat("A,a\n", MaxRowCount+1), "more than 200,000 rows"},
 	}

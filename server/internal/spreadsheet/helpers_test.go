@@ -8,11 +8,15 @@ import (
 	"github.com/google/go-cmp/cmp"
 )
 
-var testColumnNames = []string{"partNumber", "name", "weight"}
+var testColumns = []RequestedColumn{
+	{Name: "partNumber", Aliases: []string{"Part #", "SKU"}, IdentifiesSheet: true},
+	{Name: "name"},
+	{Name: "weight"},
+}
 
 func readTable(t *testing.T, content []byte) Table {
 	t.Helper()
-	table, err := Read(content, UTF8, testColumnNames)
+	table, err := Read(content, UTF8, testColumns)
 	requireNoError(t, err)
 	return table
 }
@@ -26,7 +30,7 @@ func listCells(table Table) (cells [][]string) {
 
 func assertRefused(t *testing.T, content []byte, expectedSubstring string) {
 	t.Helper()
-	_, err := Read(content, UTF8, testColumnNames)
+	_, err := Read(content, UTF8, testColumns)
 	if actual, isProblem := errors.AsType[Problem](err); !isProblem || !strings.Contains(actual.Error(), expectedSubstring) {
 		t.Errorf("actual error %v, expected a Problem that contains %q", err, expectedSubstring)
 	}

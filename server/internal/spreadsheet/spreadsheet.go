@@ -26,10 +26,21 @@ type Table struct {
 	UsesDecimalPoint bool
 }
 
+// RequestedColumn is a column that Read looks for.
+type RequestedColumn struct {
+	Name string
+	// Aliases are other headers for the column. They apply only when no header is Name.
+	Aliases []string
+	// IdentifiesSheet marks a column that tells a workbook's data sheet from other sheets that share some headers with it.
+	IdentifiesSheet bool
+}
+
 // Column is a requested column that the header contains.
 type Column struct {
 	Name  string
 	index int
+	// header is the file's own text for the column.
+	header string
 }
 
 // Row is one data row. Number counts from 1, as a spreadsheet application displays it.
@@ -70,17 +81,17 @@ var (
 	compoundFileSignature = []byte("\xd0\xcf\x11\xe0")
 )
 
-// Read extracts the columns in columnNames from a CSV or XLSX file. The encoding applies to CSV only. When the file is
+// Read extracts the requested columns from a CSV or XLSX file. The encoding applies to CSV only. When the file is
 // unusable as a whole, the error is a Problem.
-func Read(content []byte, encoding Encoding, columnNames []string) (Table, error) {
+func Read(content []byte, encoding Encoding, requested []RequestedColumn) (Table, error) {
 	switch {
 	case len(content) > MaxFileBytes:
 		return Table{}, ErrFileTooLarge
 	case bytes.HasPrefix(content, zipSignature):
-		return readXLSX(content, columnNames)
+		return readXLSX(content, requested)
 	case bytes.HasPrefix(content, compoundFileSignature):
 		return Table{}, Problem{Message: "This is an old .xls workbook, or it has a password. Save it as .xlsx without a password."}
 	default:
-		return readCSV(content, encoding, columnNames)
+		return readCSV(content, encoding, requested)
 	}
 }

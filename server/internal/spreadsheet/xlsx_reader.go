@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -21,7 +22,7 @@ var (
 	zeroPaddedPattern      = regexp.MustCompile(`^0\d+$`)
 )
 
-func readXLSX(content []byte, columnNames []string) (table Table, err error) {
+func readXLSX(content []byte, requested []RequestedColumn) (table Table, err error) {
 	hasMergedCells, err := inspectArchive(content)
 	if err != nil {
 		return Table{}, err
@@ -35,22 +36,22 @@ func readXLSX(content []byte, columnNames []string) (table Table, err error) {
 	}
 	defer func() { err = errors.Join(err, workbook.Close()) }()
 
-	sheetName, source, err := findSheet(workbook, columnNames)
+	source, err := findSheet(workbook, requested)
 	if err != nil {
 		return Table{}, err
 	}
-	if table, err = newTable(source); err != nil {
+	if table, err = newTable(source.header); err != nil {
 		return Table{}, err
 	}
 	table.UsesDecimalPoint = true
 
 	var merges verticalMerges
 	if hasMergedCells {
-		if merges, err = listVerticalMerges(workbook, sheetName); err != nil {
+		if merges, err = listVerticalMerges(workbook, source.sheetName); err != nil {
 			return Table{}, errUnreadableWorkbook
 		}
 	}
-	err = scanSheet(workbook, sheetName, excelize.TotalRows, func(rowNumber int, cells []string) error {
+	err = scanSheet(workbook, source.sheetName, excelize.TotalRows, func(rowNumber int, cells []string) error {
 		if rowNumber <= source.rowNumber {
 			return nil
 		}
@@ -59,36 +60,58 @@ func readXLSX(content []byte, columnNames []string) (table Table, err error) {
 	return table, err
 }
 
-// findSheet returns the only visible sheet that has a header.
-func findSheet(workbook *excelize.File, columnNames []string) (foundName string, found header, err error) {
-	if workbook.SheetCount == 0 {
-		return "", header{}, errUnreadableWorkbook
+// sheetHeader is the header of a worksheet.
+type sheetHeader struct {
+	header
+	sheetName string
+}
+
+// findSheet returns the only visible sheet that has a header. Sheets with an identifying column rule out the others.
+func findSheet(workbook *excelize.File, requested []RequestedColumn) (sheetHeader, error) {
+	candidates, err := listSheetHeaders(workbook, requested)
+	if err != nil {
+		return sheetHeader{}, err
 	}
+	if slices.ContainsFunc(candidates, func(sheet sheetHeader) bool { return sheet.identifiesSheet }) {
+		candidates = slices.DeleteFunc(candidates, func(sheet sheetHeader) bool { return !sheet.identifiesSheet })
+	}
+	switch len(candidates) {
+	case 0:
+		return sheetHeader{}, newMissingHeaderProblem(requested)
+	case 1:
+		return candidates[0], nil
+	default:
+		return sheetHeader{}, Problem{Message: fmt.Sprintf(
+			"The sheets “%s” and “%s” both have columns to import. Combine them, or hide one.",
+			candidates[0].sheetName, candidates[1].sheetName)}
+	}
+}
+
+// listSheetHeaders returns the header of each visible sheet that has one.
+func listSheetHeaders(workbook *excelize.File, requested []RequestedColumn) ([]sheetHeader, error) {
+	if workbook.SheetCount == 0 {
+		return nil, errUnreadableWorkbook
+	}
+	var headers []sheetHeader
 	for _, sheetName := range workbook.GetSheetList() {
 		if isVisible, err := workbook.GetSheetVisible(sheetName); err != nil || !isVisible {
 			continue
 		}
 		var best header
 		err := scanSheet(workbook, sheetName, headerSearchRowCount, func(rowNumber int, cells []string) error {
-			if candidate := parseHeader(rowNumber, cells, columnNames); candidate.outranks(best) {
+			if candidate := parseHeader(rowNumber, cells, requested); candidate.outranks(best) {
 				best = candidate
 			}
 			return nil
 		})
-		switch {
-		case err != nil:
-			return "", header{}, err
-		case best.isFound() && found.isFound():
-			return "", header{}, Problem{Message: fmt.Sprintf(
-				"The sheets “%s” and “%s” both have columns to import. Combine them, or hide one.", foundName, sheetName)}
-		case best.isFound():
-			foundName, found = sheetName, best
+		if err != nil {
+			return nil, err
+		}
+		if best.isFound() {
+			headers = append(headers, sheetHeader{best, sheetName})
 		}
 	}
-	if !found.isFound() {
-		return "", header{}, newMissingHeaderProblem(columnNames)
-	}
-	return foundName, found, nil
+	return headers, nil
 }
 
 // scanSheet calls visit for each row up to lastRowNumber. An excelize iterator yields either displayed or stored

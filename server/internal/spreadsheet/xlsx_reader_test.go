@@ -86,6 +86,13 @@ func TestCoverAndHiddenSheetsAreSkipped(t *testing.T) {
 	assertEqual(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", "a"}})
 }
 
+func TestSheetWithAnIdentifyingColumnRulesOutOtherSheets(t *testing.T) {
+	workbook := newWorkbook(t, []any{"name", "weight"}, []any{"Pallet", 20})
+	addSheet(t, workbook, "Parts", []any{"partNumber", "name"}, []any{"A", "a"})
+
+	assertEqual(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", "a"}})
+}
+
 func TestChartSheetIsSkipped(t *testing.T) {
 	workbook := newWorkbook(t, []any{"partNumber", "weight"}, []any{"A", 5})
 	chart := &excelize.Chart{Type: excelize.Col, Series: []excelize.ChartSeries{{Values: "Sheet1!$B$2:$B$2"}}}

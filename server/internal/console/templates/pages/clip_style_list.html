@@ -13,7 +13,7 @@
     <td class="cell-title">
       <div class="cell-media">
         {{template "thumbnail" dict "imageURL" .ImageURL "icon" "clip"}}
-        <div><a class="row-link" href="/console/clip-styles/edit?id={{.Code}}">{{.Code}}</a><span class="cell-detail">{{.Name}}</span></div>
+        <div><a class="row-link" href="/console/clip-styles/edit?id={{.Code}}">{{.Code}}</a>{{if ne .Name .Code}}<span class="cell-detail">{{.Name}}</span>{{end}}</div>
       </div>
     </td>
     <td class="cell-secondary muted">{{with .Description}}<p class="clamp">{{.}}</p>{{else}}<span class="badge badge-warning">No description</span>{{end}}</td>

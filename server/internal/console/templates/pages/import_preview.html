@@ -16,6 +16,15 @@
   </div>
 </div>
 {{end}}
+{{if .UnmatchableClips.Count}}
+<div id="unmatchable-clips" class="notice notice-warning" role="status">
+  {{template "icon" "warning"}}
+  <div>
+    <strong>{{formatCount .UnmatchableClips.Count "clip-on weight has" "clip-on weights have"}} no clip style or no rim type</strong>
+    <p>Fitment rules find a weight by these two, so fill in clipStyleCode and rimTypes. The first is on row {{.UnmatchableClips.FirstRowNumber}}.</p>
+  </div>
+</div>
+{{end}}
 {{if not .HasChanges}}
   {{template "notice" dict "kind" "success" "title" "Nothing to import" "text" "The catalog already matches every row of this file."}}
 {{end}}

@@ -22,7 +22,7 @@
     {{if .NewClipStyles}}<p>Next, give each new clip style a name and a description in <a href="/console/clip-styles">Clip styles</a>.</p>{{end}}
     <div class="actions">
       <a class="button button-primary" href="/console/{{.Subject}}">View {{if eq .Subject "products"}}products{{else}}fitment rules{{end}}</a>
-      <a class="button" href="/console/import">Import another file</a>
+      <a class="button" href="/console/import?kind=fitment">Import {{if eq .Subject "products"}}fitment rules{{else}}another file{{end}}</a>
     </div>
   {{else}}
     <span class="empty-state-icon">{{template "icon" "warning"}}</span>

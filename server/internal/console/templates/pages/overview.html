@@ -4,7 +4,7 @@
 {{define "actions"}}<span class="badge badge-success version-badge">{{template "icon" "success"}}Catalog version {{formatNumber .Version.Number}}</span>{{end}}
 
 {{define "content"}}
-{{if not (and .Manufacturer.Name .Counts.Products .Counts.FitmentRules)}}{{template "setupSteps" .}}{{end}}
+{{if not (and .Manufacturer.Name .Counts.Products .Counts.FitmentRules .Counts.Contacts)}}{{template "setupSteps" .}}{{end}}
 {{if or .Counts.Products .Counts.FitmentRules}}
 <div class="stats">
   <a class="card stat" href="/console/products">Products<strong>{{formatNumber .Counts.Products}}</strong></a>

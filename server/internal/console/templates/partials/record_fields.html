@@ -40,7 +40,7 @@
 </section>
 {{end}}
 
-{{/* Takes the label. image_upload.js uploads the chosen file. */}}
+{{/* Takes the label. lib/upload.js uploads the chosen file. */}}
 {{define "uploadButton"}}
 <label class="button button-small upload-button">
   {{template "icon" "image"}}{{.}}
