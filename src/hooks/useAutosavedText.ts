@@ -7,6 +7,8 @@ export interface AutosavedText {
   setValue(text: string): Promise<boolean>;
   /** Resolves to true once `value` is stored. */
   flush(): Promise<boolean>;
+  /** Returns `value` to the stored text. */
+  discardDraft(): void;
 }
 
 /**
@@ -34,5 +36,6 @@ export function useAutosavedText(
     hasFailed: draft?.hasFailed ?? false,
     setValue,
     flush: async () => (draft ? setValue(draft.text) : true),
+    discardDraft: () => setDraft(undefined),
   };
 }

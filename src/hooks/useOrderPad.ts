@@ -60,6 +60,10 @@ export function usePadTotals(): OrderTotals {
   return usePad(getTotals).data ?? getTotals([]);
 }
 
+export function usePadLineCount(): number {
+  return usePad(pad => pad.length).data ?? 0;
+}
+
 export function usePadLine(lineId: string | undefined): PadLine | undefined {
   return usePad(pad => pad.find(line => line.id === lineId)).data;
 }

@@ -26,6 +26,7 @@ export function usePendingOrderActions() {
     discardOrder: () =>
       discardPendingOrder(userDatabase).catch(() => undefined),
 
+    /** Resolves to false when `orderId` is no longer pending. */
     async confirmOrder(orderId: string) {
       const remainder = await confirmPendingOrder(userDatabase, orderId);
       if (remainder) {
@@ -35,6 +36,7 @@ export function usePendingOrderActions() {
         ]);
         void queryClient.resetQueries({ queryKey: historyQueryKey });
       }
+      return remainder !== null;
     },
   };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH } from '../../domain/orderLine';
 import { useAutosavedText } from '../../hooks/useAutosavedText';
 import { usePadActions, usePadLine } from '../../hooks/useOrderPad';
-import { Button, ButtonRow, Sheet, Text, TextField } from '../ui';
+import { Button, ButtonRow, Sheet, Text, TextField, useDialog } from '../ui';
 
 interface NoteSheetProps {
   /** Undefined while the sheet is closed. */
@@ -12,34 +12,40 @@ interface NoteSheetProps {
 }
 
 export function NoteSheet({ lineId, onClose }: NoteSheetProps) {
-  const line = usePadLine(lineId);
-  return (
-    <Sheet
-      isVisible={line !== undefined}
-      title={line?.partNumber ?? ''}
-      onClose={onClose}
-    >
-      {line?.name ? <Text color="textMuted">{line.name}</Text> : null}
-      {line && <NoteForm key={line.id} lineId={line.id} onClose={onClose} />}
-    </Sheet>
-  );
-}
-
-function NoteForm({ lineId, onClose }: NoteSheetProps & { lineId: string }) {
   const { t } = useTranslation();
+  const { askConfirmation } = useDialog();
   const { setNote, removeLine } = usePadActions();
-  const note = useAutosavedText(usePadLine(lineId)?.note ?? '', text =>
-    setNote(lineId, text),
+  const line = usePadLine(lineId);
+  const note = useAutosavedText(
+    line?.note ?? '',
+    async text => line !== undefined && setNote(line.id, text),
   );
+
+  function closeSheet() {
+    note.discardDraft();
+    onClose();
+  }
 
   async function closeWhenStored() {
-    if (await note.flush()) {
-      onClose();
+    const canClose =
+      (await note.flush()) ||
+      (await askConfirmation({
+        title: t('order.line.discardTitle'),
+        message: t('order.pad.notSaved'),
+        confirmLabel: t('order.line.discard'),
+      }));
+    if (canClose) {
+      closeSheet();
     }
   }
 
   return (
-    <>
+    <Sheet
+      isVisible={line !== undefined}
+      title={line?.partNumber ?? ''}
+      onClose={closeWhenStored}
+    >
+      {line?.name ? <Text color="textMuted">{line.name}</Text> : null}
       <TextField
         autoFocus
         multiline
@@ -60,12 +66,14 @@ function NoteForm({ lineId, onClose }: NoteSheetProps & { lineId: string }) {
           variant="outlined"
           label={t('order.line.remove')}
           onPress={() => {
-            onClose();
-            void removeLine(lineId);
+            closeSheet();
+            if (line) {
+              void removeLine(line.id);
+            }
           }}
         />
         <Button label={t('common.done')} onPress={closeWhenStored} />
       </ButtonRow>
-    </>
+    </Sheet>
   );
 }

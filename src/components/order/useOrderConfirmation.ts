@@ -17,7 +17,9 @@ export function useOrderConfirmation() {
   /** An order that cannot be recorded stays pending until the next launch. */
   async function completeOrder(order: Order): Promise<void> {
     try {
-      await confirmOrder(order.id);
+      if (!(await confirmOrder(order.id))) {
+        return;
+      }
     } catch {
       const shouldRetry = await askConfirmation({
         icon: 'database-alert-outline',

@@ -146,6 +146,19 @@ describe('on a full disk', () => {
     },
   );
 
+  it('asks before it drops a note that was not stored', async () => {
+    const { setDiskFull } = await renderOrderPad({ lines: threeLines });
+    await pressButton('Add note for AZ-MC050');
+    setDiskFull(true);
+    await fillField('Note', 'Bin is empty');
+
+    await pressButton('Close');
+    await screen.findByText('Discard this note?');
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Bin is empty');
+  });
+
   it('marks a header field as not saved, then stores it with the order', async () => {
     const { setDiskFull } = await renderOrderPad({ lines: threeLines });
     setDiskFull(true);

@@ -17,7 +17,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useSentOrder } from '../../hooks/useOrderHistory';
-import { usePadTotals } from '../../hooks/useOrderPad';
+import { usePadLineCount } from '../../hooks/useOrderPad';
 import type { ScreenProps } from '../../navigation/routes';
 import { createThemedStyles, spacing } from '../../theme';
 
@@ -30,7 +30,7 @@ export function OrderSentScreen({
   const styles = useStyles();
   const { formatTotals } = useOrderFormatter();
   const order = useSentOrder(orderId).data;
-  const { lineCount } = usePadTotals();
+  const lineCount = usePadLineCount();
 
   useEffect(() => {
     void notificationAsync(NotificationFeedbackType.Success);

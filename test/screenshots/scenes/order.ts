@@ -12,6 +12,7 @@ import {
 import type { Scene } from '../scene';
 import { seedUserData } from '../seedUserData';
 
+const SCROLL_DURATION_MS = 1500;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 function buildCatalogLine(partNumber: string, quantity: number, note = '') {
@@ -63,6 +64,7 @@ export const orderScenes: Scene[] = [
       await app.openTab('OrderPadTab');
       await capture('pad');
       await app.press(t('order.history.title'));
+      await app.waitForText(t('order.history.emptyTitle'));
       await capture('history');
       await app.press(t('order.backToPad'));
       await app.press(t('order.lists.title'));
@@ -95,6 +97,7 @@ export const orderScenes: Scene[] = [
       await capture('clear');
       await app.press(t('common.cancel'));
       await app.fill(t('order.header.poReference'), sampleHeader.poReference);
+      await app.getControl(t('order.recipient.pick')).scrollIntoViewIfNeeded();
       await capture('details');
       await app.press(t('order.pad.send'));
       await capture('preview');
@@ -120,6 +123,7 @@ export const orderScenes: Scene[] = [
       await openComposer(app);
       await capture('fallback');
       await app.press(app.t('common.cancel'));
+      await app.waitForText(app.t('order.sending.cancelled'));
       await capture('not-sent');
     },
   },
@@ -188,7 +192,6 @@ export const orderScenes: Scene[] = [
   },
   {
     name: 'order-full',
-    settings,
     async run(app, capture) {
       const { t } = app;
       const lines = sampleCatalog.products
@@ -200,6 +203,30 @@ export const orderScenes: Scene[] = [
       await app.press(t('order.addPart', { part: 'AZ-GAUGE' }));
       await capture('refused');
       await app.openTab('OrderPadTab');
+      await capture('pad');
+      await app.press(t('order.pad.send'));
+      await app.waitForText(t('order.lists.save'));
+      await app.page.waitForTimeout(SCROLL_DURATION_MS);
+      await capture('no-recipient');
+    },
+  },
+  {
+    name: 'order-disk-full',
+    settings,
+    async run(app, capture) {
+      const { t } = app;
+      await seedUserData(app, async database => {
+        await seedPad(database, usualLines.slice(0, 1));
+        for (const table of ['pad_lines', 'pad_header_entries']) {
+          await database.write(executor =>
+            executor.exec(`CREATE TRIGGER fail_${table} BEFORE INSERT ON ${table}
+              BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END`),
+          );
+        }
+      });
+      await app.openTab('OrderPadTab');
+      await app.fill(t('order.header.shopName'), 'Northside Tire & Auto');
+      await app.press(t('common.stepper.increase', { subject: 'AZ-MC050' }));
       await capture('pad');
     },
   },
