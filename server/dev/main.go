@@ -29,6 +29,7 @@ type settings struct {
 	httpAddr        string
 	publicURL       string
 	sampleDirectory string
+	catalogPath     string
 	skipsSeeding    bool
 	dropsDatabase   bool
 }
@@ -41,6 +42,7 @@ func main() {
 		// The working directory is server/.
 		sampleDirectory: filepath.Join("..", "dev"),
 	}
+	flag.StringVar(&settings.catalogPath, "catalog", filepath.Join(settings.sampleDirectory, "catalog.json"), "the `file` that seeds an empty database")
 	flag.BoolVar(&settings.skipsSeeding, "empty", false, "do not load the sample catalog")
 	flag.BoolVar(&settings.dropsDatabase, "drop-database", false, "drop the database and its uploads on exit")
 	flag.Parse()
@@ -79,7 +81,7 @@ func runServer(ctx context.Context, settings settings, output io.Writer) (err er
 	}
 	defer database.Close()
 	if !settings.skipsSeeding {
-		if err := seedCatalog(ctx, database, filepath.Join(settings.sampleDirectory, "catalog.json")); err != nil {
+		if err := seedCatalog(ctx, database, settings.catalogPath); err != nil {
 			return err
 		}
 	}

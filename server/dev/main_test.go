@@ -27,7 +27,12 @@ var (
 )
 
 func newTestSettings(t *testing.T) settings {
-	return settings{databaseDSN: mysqltest.CreateEmptyDatabase(t), httpAddr: "127.0.0.1:0", sampleDirectory: sampleDirectory}
+	return settings{
+		databaseDSN:     mysqltest.CreateEmptyDatabase(t),
+		httpAddr:        "127.0.0.1:0",
+		sampleDirectory: sampleDirectory,
+		catalogPath:     sampleCatalogPath,
+	}
 }
 
 // startDevServer returns a client for the address that the server prints, and a function that stops the server.

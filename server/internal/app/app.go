@@ -82,7 +82,7 @@ func newApplication(options Options, queue *jobs.Queue) (*application, error) {
 	}
 	api := httpapi.NewServer(httpapi.Dependencies{
 		Versions: versions,
-		Payloads: catalogsync.NewPayloadCache(store, versions),
+		Payloads: catalogsync.NewPayloadCache(store, versions, logger),
 		Vehicles: vehicle.NewService(options.VehicleProvider, store.ListRuleTrims, logger),
 		Images:   imageService,
 		Logger:   logger,

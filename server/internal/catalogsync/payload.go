@@ -19,6 +19,12 @@ type Payload struct {
 	Gzip       []byte
 	JSONLength int
 	ETag       string
+	gzipFiles  filePool
+}
+
+// WriteGzip writes the compressed document to w.
+func (p *Payload) WriteGzip(w io.Writer) error {
+	return p.gzipFiles.writeContent(w, p.Gzip)
 }
 
 // WriteJSON writes the uncompressed document to w.

@@ -3,6 +3,7 @@ package catalogsync
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"sync"
 	"sync/atomic"
 	"time"
@@ -34,6 +35,7 @@ func (k payloadKey) isSnapshot() bool { return k.since.Number == 0 }
 type PayloadCache struct {
 	store    *mysql.CatalogStore
 	versions *VersionTracker
+	logger   *slog.Logger
 
 	builds singleflight.Group
 	// Snapshots and deltas have separate slots, so that neither kind waits for the other.
@@ -48,10 +50,11 @@ type PayloadCache struct {
 }
 
 // NewPayloadCache returns an empty cache.
-func NewPayloadCache(store *mysql.CatalogStore, versions *VersionTracker) *PayloadCache {
+func NewPayloadCache(store *mysql.CatalogStore, versions *VersionTracker, logger *slog.Logger) *PayloadCache {
 	cache := &PayloadCache{
 		store:         store,
 		versions:      versions,
+		logger:        logger,
 		snapshotSlots: semaphore.NewWeighted(1),
 		deltaSlots:    semaphore.NewWeighted(maxConcurrentDeltaBuilds),
 	}
@@ -143,6 +146,12 @@ func (c *PayloadCache) buildPayload(key payloadKey) (*Payload, error) {
 
 func (c *PayloadCache) storePayload(key payloadKey, payload *Payload) {
 	if key.isSnapshot() {
+		if len(payload.Gzip) >= minPooledBytes {
+			var err error
+			if payload.gzipFiles, err = newFilePool(payload.Gzip); err != nil {
+				c.logger.Warn("serving the snapshot from memory because TMPDIR is unusable", "error", err)
+			}
+		}
 		c.snapshot.Store(payload)
 		return
 	}

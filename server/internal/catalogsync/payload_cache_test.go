@@ -1,6 +1,9 @@
 package catalogsync
 
 import (
+	"bytes"
+	"log/slog"
+	"path/filepath"
 	"sync"
 	"testing"
 
@@ -9,10 +12,12 @@ import (
 	"rimwise/server/internal/mysql/mysqltest"
 )
 
+var discardLogger = slog.New(slog.DiscardHandler)
+
 // countDistinctPayloads calls Get concurrently, 50 times for each of sinceVersions. Each build makes a new Payload.
 func countDistinctPayloads(t *testing.T, sinceVersions ...catalog.Version) int {
 	store := mysql.NewCatalogStore(mysqltest.OpenDatabase(t))
-	cache := NewPayloadCache(store, NewVersionTracker(store.GetVersion))
+	cache := NewPayloadCache(store, NewVersionTracker(store.GetVersion), discardLogger)
 
 	var mutex sync.Mutex
 	payloads := map[*Payload]bool{}
@@ -46,7 +51,7 @@ func TestDeltaIsBuiltOnce(t *testing.T) {
 }
 
 func TestLargeDeltasEvictOlderDeltasButNotTheSnapshot(t *testing.T) {
-	cache := NewPayloadCache(nil, nil)
+	cache := NewPayloadCache(nil, nil, discardLogger)
 	snapshot := &Payload{}
 	cache.storePayload(payloadKey{}, snapshot)
 	delta := &Payload{Gzip: make([]byte, maxCachedDeltaBytes/3)}
@@ -59,5 +64,17 @@ func TestLargeDeltasEvictOlderDeltasButNotTheSnapshot(t *testing.T) {
 	}
 	if actual := cache.findPayload(payloadKey{}); actual != snapshot {
 		t.Errorf("actual snapshot %p, expected %p", actual, snapshot)
+	}
+}
+
+func TestLargeSnapshotIsServedWithoutATemporaryDirectory(t *testing.T) {
+	t.Setenv("TMPDIR", filepath.Join(t.TempDir(), "absent"))
+	cache := NewPayloadCache(nil, nil, discardLogger)
+	expected := bytes.Repeat([]byte{1}, minPooledBytes)
+	cache.storePayload(payloadKey{}, &Payload{Gzip: expected})
+
+	var actual bytes.Buffer
+	if err := cache.findPayload(payloadKey{}).WriteGzip(&actual); err != nil || !bytes.Equal(actual.Bytes(), expected) {
+		t.Errorf("actual %d bytes and error %v, expected %d bytes", actual.Len(), err, len(expected))
 	}
 }

@@ -52,7 +52,7 @@ func (s *Server) GetCatalog(w http.ResponseWriter, r *http.Request, params api.G
 	if acceptsGzip(r) {
 		header.Set("Content-Encoding", "gzip")
 		header.Set("Content-Length", strconv.Itoa(len(payload.Gzip)))
-		_, _ = w.Write(payload.Gzip)
+		_ = payload.WriteGzip(w)
 		return
 	}
 	header.Set("Content-Length", strconv.Itoa(payload.JSONLength))

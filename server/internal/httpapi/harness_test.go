@@ -41,7 +41,7 @@ func startServerOnDatabase(t *testing.T, database *sqlx.DB, configure ...func(*S
 	versions := catalogsync.NewVersionTracker(store.GetVersion)
 	server := NewServer(Dependencies{
 		Versions: versions,
-		Payloads: catalogsync.NewPayloadCache(store, versions),
+		Payloads: catalogsync.NewPayloadCache(store, versions, logger),
 		Vehicles: vehicle.NewService(fakeProvider{}, store.ListRuleTrims, logger),
 		Logger:   logger,
 	})
