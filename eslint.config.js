@@ -55,7 +55,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'dev/*.js', 'test/**/*.js'],
+    files: ['*.js', '{dev,plugins}/*.js', 'test/**/*.js'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -35,7 +35,7 @@ function runNodeScript(...scriptArguments: string[]): string {
 }
 
 function generateProjects() {
-  for (const name of ['app.json', 'package.json', 'src']) {
+  for (const name of ['app.json', 'package.json', 'plugins', 'src']) {
     cpSync(
       path.join(repositoryDirectory, name),
       path.join(projectDirectory, name),
@@ -119,10 +119,20 @@ function checkIosProject() {
   assert.deepEqual(cleartextExceptions.map(DomUtils.textContent), []);
 }
 
+/** The bundle's size budget assumes a build that writes a source map. */
+function checkIosSourceMap() {
+  const projectPath = path.join(
+    projectDirectory,
+    'ios/Rimwise.xcodeproj/project.pbxproj',
+  );
+  assert.match(readFileSync(projectPath, 'utf8'), /SOURCEMAP_FILE = /);
+}
+
 try {
   generateProjects();
   checkAndroidProject();
   checkIosProject();
+  checkIosSourceMap();
   console.log(
     'The camera is the only runtime permission, and cleartext traffic is off',
   );
