@@ -1,16 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSettings } from './useSettings';
 import type { Product } from '../domain/catalog';
 import {
   formatConversion,
-  formatMeasure,
   formatStampedSize,
   formatStampedWeight,
   formatWeight,
-  type Measure,
 } from '../domain/weight';
-import { useSettings } from './useSettings';
 
 /** The formatters of domain/weight, bound to the user's unit and locale. */
 export function useWeightFormatter() {
@@ -25,7 +23,6 @@ export function useWeightFormatter() {
         formatStampedWeight(product, locale),
       formatStampedSize: (product: Product) =>
         formatStampedSize(product, locale),
-      formatMeasure: (measure: Measure) => formatMeasure(measure, locale),
     }),
     [locale, unit],
   );

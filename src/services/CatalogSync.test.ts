@@ -1,3 +1,4 @@
+import { CatalogSync } from './CatalogSync';
 import {
   createObservedSqlDriver,
   getSampleProduct,
@@ -9,7 +10,6 @@ import {
 import { openSyncedCatalog, SYNCED_AT } from '../../test/openSyncedCatalog';
 import { getCatalogStatus } from '../database/catalog/catalogStatusRepository';
 import { findProductByCode } from '../database/catalog/productRepository';
-import { CatalogSync } from './CatalogSync';
 
 async function createSync(api = createFakeCatalogApi()) {
   const database = await openSyncedCatalog();

@@ -1,3 +1,4 @@
+import type { CatalogApi } from './catalogApi';
 import { applyCatalogChanges } from '../database/catalog/applyCatalogChanges';
 import {
   getCatalogStatus,
@@ -5,7 +6,6 @@ import {
 } from '../database/catalog/catalogStatusRepository';
 import type { Database } from '../database/Database';
 import { type CatalogVersion, isSameVersion } from '../domain/catalog';
-import type { CatalogApi } from './catalogApi';
 
 /** `network` covers every response that is missing, refused or malformed. */
 export type SyncFailure = 'network' | 'storage';

@@ -2,13 +2,13 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { createCatalogApi } from './catalogApi';
+import { CatalogSync } from './CatalogSync';
 import { sampleSnapshot } from '../../test/fakes/fakeCatalogApi';
 import { openSyncedCatalog, SYNCED_AT } from '../../test/openSyncedCatalog';
 import { startLoopbackServer } from '../../test/startLoopbackServer';
 import { getCatalogStatus } from '../database/catalog/catalogStatusRepository';
 import { findProductByCode } from '../database/catalog/productRepository';
-import { createCatalogApi } from './catalogApi';
-import { CatalogSync } from './CatalogSync';
 
 type SendResponse = (
   response: ServerResponse,

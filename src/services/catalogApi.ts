@@ -1,7 +1,7 @@
-import type { CatalogChanges, CatalogVersion } from '../domain/catalog';
 import { subscribeToCatalogEvents } from './catalogEvents';
 import { parseCatalogChanges, parseCatalogVersion } from './catalogResponse';
 import { createHttpClient, RESPONSE_TIMEOUT_MS } from './httpClient';
+import type { CatalogChanges, CatalogVersion } from '../domain/catalog';
 
 export interface CatalogApi {
   getVersion(): Promise<CatalogVersion>;

@@ -25,6 +25,7 @@ export function CatalogBrowser({ text, onClearText }: CatalogBrowserProps) {
   const [filters, setFilters] = useState<ProductFilters>({});
   const search = { text: text.trim(), filters, leadFreeOnly };
   const query = useProductSearch(search);
+  const resultCount = query.data?.pages[0]?.totalCount ?? 0;
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) {
@@ -43,7 +44,7 @@ export function CatalogBrowser({ text, onClearText }: CatalogBrowserProps) {
         <View style={styles.fill}>
           <FilterBar
             filters={filters}
-            resultCount={query.data?.pages[0]?.totalCount ?? 0}
+            resultCount={resultCount}
             onChange={setFilters}
           />
           <QueryView query={query} skeleton={<ProductGridSkeleton />}>
@@ -64,7 +65,7 @@ export function CatalogBrowser({ text, onClearText }: CatalogBrowserProps) {
           </QueryView>
         </View>
       </View>
-      <PadPill />
+      {resultCount > 0 && <PadPill />}
     </View>
   );
 }

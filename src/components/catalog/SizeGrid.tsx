@@ -2,14 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ProductCard } from './ProductCard';
+import { SeriesHeading } from './SeriesHeading';
+import { useColumnCount } from './useCatalogLayout';
 import type { Product } from '../../domain/catalog';
 import { spacing } from '../../theme';
 import { PadPill, padPillClearance } from '../order/PadPill';
 import { HiddenLeadNotice } from '../product/HiddenLeadNotice';
 import { UnavailableState } from '../product/UnavailableState';
-import { ProductCard } from './ProductCard';
-import { SeriesHeading } from './SeriesHeading';
-import { useColumnCount } from './useCatalogLayout';
 
 type GridItem =
   | { kind: 'heading'; series: string | undefined; products: Product[] }

@@ -25,6 +25,7 @@ const SEARCH_TEXTS = ['', 'mc', 'tape', 'zinc', '0.25', 'A1'];
 /** Everything that a reader can observe, without the internal row ids. */
 async function dumpCatalog(database: Database) {
   const queries = [
+    'SELECT name FROM sqlite_schema ORDER BY name',
     'SELECT * FROM catalog_status',
     'SELECT id, sort_key, active, record FROM products ORDER BY id',
     'SELECT barcode, id FROM product_barcodes LEFT JOIN products ON row_id = product_row_id ORDER BY 1',

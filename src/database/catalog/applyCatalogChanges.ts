@@ -18,24 +18,13 @@ export function applyCatalogChanges(
 ): Promise<void> {
   return database.write(async executor => {
     if (changes.isSnapshot) {
+      const indexDefinitions = await dropRuleIndexes(executor);
       await deleteAllRecords(executor);
+      await insertRecords(executor, changes, onProgress);
+      await executor.exec(indexDefinitions);
     } else {
       await deleteStaleRecords(executor, changes);
-    }
-    const inserts = listTableInserts(
-      changes,
-      await getNextProductRowId(executor),
-    );
-    const totalRowCount = inserts.reduce(
-      (sum, insert) => sum + insert.rowCount,
-      0,
-    );
-    let writtenRowCount = 0;
-    for (const insert of inserts) {
-      for (let index = 0; index < insert.rowCount; index += BATCH_ROW_COUNT) {
-        writtenRowCount += await insertBatch(executor, insert, index);
-        onProgress?.(writtenRowCount / totalRowCount);
-      }
+      await insertRecords(executor, changes, onProgress);
     }
     const { name, lineAName, lineBName } = changes.manufacturer;
     await executor.run(
@@ -52,6 +41,21 @@ export function applyCatalogChanges(
       ],
     );
   });
+}
+
+/**
+ * Returns the SQL that recreates the indexes. Building them after a snapshot is
+ * about three times faster than updating them for each rule.
+ */
+async function dropRuleIndexes(executor: SqlExecutor): Promise<string> {
+  const indexes = await executor.getAll<{ name: string; sql: string }>(
+    `SELECT name, sql FROM sqlite_schema
+     WHERE type = 'index' AND tbl_name = 'fitment_rules' AND sql IS NOT NULL`,
+  );
+  await executor.exec(
+    indexes.map(({ name }) => `DROP INDEX ${name}`).join(';'),
+  );
+  return indexes.map(({ sql }) => sql).join(';');
 }
 
 function deleteAllRecords(executor: SqlExecutor): Promise<void> {
@@ -114,6 +118,28 @@ async function getNextProductRowId(executor: SqlExecutor): Promise<number> {
     'SELECT max(row_id) AS maxRowId FROM products',
   );
   return (row?.maxRowId ?? 0) + 1;
+}
+
+async function insertRecords(
+  executor: SqlExecutor,
+  changes: CatalogChanges,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const inserts = listTableInserts(
+    changes,
+    await getNextProductRowId(executor),
+  );
+  const totalRowCount = inserts.reduce(
+    (sum, insert) => sum + insert.rowCount,
+    0,
+  );
+  let writtenRowCount = 0;
+  for (const insert of inserts) {
+    for (let index = 0; index < insert.rowCount; index += BATCH_ROW_COUNT) {
+      writtenRowCount += await insertBatch(executor, insert, index);
+      onProgress?.(writtenRowCount / totalRowCount);
+    }
+  }
 }
 
 /** Inserts the batch that starts at `startIndex`, sent as one JSON parameter. */

@@ -56,15 +56,15 @@ export const catalogScenes: Scene[] = [
       const { t } = app;
       await openProduct(app, 'AZ-MC125');
       await capture('detail');
+      await app.press(t('catalog.detail.allSizes'));
+      await app.press(t('order.addPart', { part: 'AZ-MC050' }));
+      await capture('size-grid');
+      await app.press(t('common.back'));
       await app.press(t('catalog.detail.add'));
       await app
         .getText(t('catalog.detail.articles'))
         .evaluate(node => node.scrollIntoView());
       await capture('added');
-      await app.press(t('catalog.detail.allSizes'));
-      await app.press(t('order.addPart', { part: 'AZ-MC050' }));
-      await capture('size-grid');
-      await app.press(t('common.back'));
       await app.page.evaluate(
         product =>
           rimwise.catalogApi.publish({
