@@ -6,6 +6,7 @@ import { getTotals } from '../../domain/orderLine';
 import type { PadLine } from '../../domain/orderPad';
 import { usePad } from '../../hooks/useOrderPad';
 import { useProduct } from '../../hooks/useProducts';
+import { ItemCaption } from '../order/ItemCaption';
 import { ItemRow } from '../order/ItemRow';
 import { PadLineStepper } from '../order/PadLineStepper';
 import { Divider, Section, Text } from '../ui';
@@ -58,6 +59,7 @@ const ScannedLine = memo(function ScannedLine({ line }: { line: PadLine }) {
     <ItemRow
       item={line}
       product={product ?? undefined}
+      details={<ItemCaption item={line} />}
       trailing={<PadLineStepper line={line} />}
     />
   );
