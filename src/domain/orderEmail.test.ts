@@ -1,8 +1,8 @@
 import { parse } from 'papaparse';
 
-import { buildLine, buildOrder, sampleHeader } from '../../test/orderFixtures';
 import type { OrderHeader } from './order';
 import { buildOrderEmail } from './orderEmail';
+import { buildLine, buildOrder, sampleHeader } from '../../test/orderFixtures';
 
 const lines = [
   buildLine('AZ-MC050', { name: 'MC zinc, 0.50 oz', quantity: 4 }),

@@ -1,5 +1,5 @@
-import { buildLine, buildOrder } from '../../test/orderFixtures';
 import { rankOrderedProducts } from './orderHabits';
+import { buildLine, buildOrder } from '../../test/orderFixtures';
 
 describe('rankOrderedProducts', () => {
   it('puts the most often ordered product first', () => {

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { buildLine, buildLines } from '../../test/orderFixtures';
 import { createFreeTextItem, getItemKey, getTotals } from './orderLine';
 import {
   adjustLineQuantity,
@@ -11,6 +10,7 @@ import {
   setLineQuantity,
   subtractQuantities,
 } from './orderPad';
+import { buildLine, buildLines } from '../../test/orderFixtures';
 
 const createPad = (lines = buildLines(3)) => appendLines([], lines).lines;
 const listQuantities = (pad: Pad) => pad.map(line => line.quantity);

@@ -8,6 +8,7 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { storeQueryData } from './storeQueryData';
 import { useDependencies } from '../context/DependenciesContext';
 import { type ToastContent, useShowToast } from '../context/ToastContext';
 import type { Database } from '../database/Database';
@@ -42,7 +43,6 @@ import {
   setLineQuantity,
   subtractQuantities,
 } from '../domain/orderPad';
-import { storeQueryData } from './storeQueryData';
 
 export const padQueryKey = ['pad'];
 

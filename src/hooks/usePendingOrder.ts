@@ -1,5 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { storeQueryData } from './storeQueryData';
+import { headerQueryKey } from './useOrderHeader';
+import { historyQueryKey } from './useOrderHistory';
+import { padQueryKey } from './useOrderPad';
 import { useDependencies } from '../context/DependenciesContext';
 import {
   confirmPendingOrder,
@@ -8,10 +12,6 @@ import {
   savePendingOrder,
 } from '../database/user/orderRepository';
 import type { Order } from '../domain/order';
-import { storeQueryData } from './storeQueryData';
-import { headerQueryKey } from './useOrderHeader';
-import { historyQueryKey } from './useOrderHistory';
-import { padQueryKey } from './useOrderPad';
 
 /** The stored order that has left the app and whose outcome is not yet known. */
 export function usePendingOrderActions() {

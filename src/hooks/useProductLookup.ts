@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { catalogQueryKey } from './useCatalogStatus';
 import { useDependencies } from '../context/DependenciesContext';
 import { getCatalogStatus } from '../database/catalog/catalogStatusRepository';
 import { listProductsByIds } from '../database/catalog/productRepository';
@@ -8,7 +9,6 @@ import {
   type OrderItem,
   type ProductLookup,
 } from '../domain/orderLine';
-import { catalogQueryKey } from './useCatalogStatus';
 
 const emptyLookup: ProductLookup = new Map();
 

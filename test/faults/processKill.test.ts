@@ -9,6 +9,8 @@ import Sqlite from 'better-sqlite3';
 import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 
+import type { KillPoint } from './scenarioProcess';
+import { type ScenarioName, scenarios, SENT_ORDER_IDS } from './scenarios';
 import { CATALOG_FILE_NAME } from '../../src/database/catalog/openCatalogDatabase';
 import {
   openUserDatabase,
@@ -19,8 +21,6 @@ import { getPad } from '../../src/database/user/padRepository';
 import { getTotals } from '../../src/domain/orderLine';
 import { interceptSqlDriver } from '../fakes/interceptSqlDriver';
 import { createNodeSqlDriver } from '../fakes/nodeSqlDriver';
-import type { KillPoint } from './scenarioProcess';
-import { type ScenarioName, scenarios, SENT_ORDER_IDS } from './scenarios';
 
 const SEED = 20260302;
 const KILL_COUNT_PER_SCENARIO = 50;
@@ -34,6 +34,7 @@ beforeAll(() => {
     entryPoints: [path.join(__dirname, 'scenarioProcess.ts')],
     outfile: bundlePath,
     bundle: true,
+    minify: true,
     platform: 'node',
     external: ['better-sqlite3'],
   });
@@ -98,7 +99,7 @@ async function runAndKill(point: KillPoint): Promise<number> {
   return Number(output);
 }
 
-it.each(Object.keys(scenarios) as ScenarioName[])(
+it.concurrent.each(Object.keys(scenarios) as ScenarioName[])(
   `keeps every confirmed step and no partial one when %s is killed at ${KILL_COUNT_PER_SCENARIO} points`,
   async scenarioName => {
     const steps = scenarios[scenarioName]();
