@@ -21,7 +21,7 @@ export function createTestDependencies() {
   } satisfies AppDependencies;
 }
 
-export type TestDependencies = ReturnType<typeof createTestDependencies>;
+type TestDependencies = ReturnType<typeof createTestDependencies>;
 
 interface RenderAppOptions extends Partial<TestDependencies> {
   settings?: Partial<Settings>;
