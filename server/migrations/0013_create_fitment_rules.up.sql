@@ -15,6 +15,7 @@ CREATE TABLE fitment_rules (
   note VARCHAR(1000) NOT NULL,
   version BIGINT NOT NULL,
   KEY fitment_rules_vehicle (make_key, model_key, year_from, year_to, trim_key, rim_type, clip_style_code),
+  KEY fitment_rules_clip_style (clip_style_code, rim_type),
   KEY fitment_rules_version (version),
   CONSTRAINT fitment_rules_clip_style FOREIGN KEY (clip_style_code) REFERENCES clip_styles (code)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_ci;

@@ -4,7 +4,8 @@ package catalog
 type PageQuery struct {
 	Search string
 	Offset int
-	Limit  int
+	// Limit can be 0, which only counts the matches.
+	Limit int
 }
 
 // Page is one page of a list, with the number of matches on all pages.

@@ -60,22 +60,29 @@ func (c *Console) showOverview(w http.ResponseWriter, r *http.Request) {
 	c.render(w, r, http.StatusOK, "overview", page)
 }
 
+// listCatalogIssues runs its counts concurrently. Their queries have a zero Limit, so they read no page of records.
 func (c *Console) listCatalogIssues(ctx context.Context) ([]catalogIssue, error) {
-	oneRow, lastModelYear := catalog.PageQuery{Limit: 1}, getLastModelYear()
-	withoutProducts, err := c.Catalog.ListFitmentRules(ctx, catalog.FitmentRuleQuery{PageQuery: oneRow, WithoutProducts: true})
-	if err != nil {
-		return nil, err
-	}
-	ended, err := c.Catalog.ListFitmentRules(ctx, catalog.FitmentRuleQuery{PageQuery: oneRow, EndingInYear: lastModelYear})
-	if err != nil {
-		return nil, err
-	}
-	withoutBarcode, err := c.Catalog.ListProducts(ctx, catalog.ProductQuery{PageQuery: oneRow, WithoutBarcode: true})
-	if err != nil {
-		return nil, err
-	}
-	withoutImage, err := c.Catalog.ListProducts(ctx, catalog.ProductQuery{PageQuery: oneRow, WithoutImage: true})
-	if err != nil {
+	lastModelYear := getLastModelYear()
+	var withoutProducts, ended catalog.Page[catalog.FitmentRule]
+	var withoutBarcode, withoutImage catalog.Page[catalog.Product]
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() (err error) {
+		withoutProducts, err = c.Catalog.ListFitmentRules(ctx, catalog.FitmentRuleQuery{WithoutProducts: true})
+		return err
+	})
+	group.Go(func() (err error) {
+		ended, err = c.Catalog.ListFitmentRules(ctx, catalog.FitmentRuleQuery{EndingInYear: lastModelYear})
+		return err
+	})
+	group.Go(func() (err error) {
+		withoutBarcode, err = c.Catalog.ListProducts(ctx, catalog.ProductQuery{WithoutBarcode: true})
+		return err
+	})
+	group.Go(func() (err error) {
+		withoutImage, err = c.Catalog.ListProducts(ctx, catalog.ProductQuery{WithoutImage: true})
+		return err
+	})
+	if err := group.Wait(); err != nil {
 		return nil, err
 	}
 	return []catalogIssue{{

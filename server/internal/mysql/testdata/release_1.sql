@@ -132,7 +132,7 @@ CREATE TABLE `fitment_rules` (
   PRIMARY KEY (`id`),
   KEY `fitment_rules_vehicle` (`make_key`,`model_key`,`year_from`,`year_to`,`trim_key`,`rim_type`,`clip_style_code`),
   KEY `fitment_rules_version` (`version`),
-  KEY `fitment_rules_clip_style` (`clip_style_code`),
+  KEY `fitment_rules_clip_style` (`clip_style_code`,`rim_type`),
   CONSTRAINT `fitment_rules_clip_style` FOREIGN KEY (`clip_style_code`) REFERENCES `clip_styles` (`code`)
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
 INSERT INTO `fitment_rules` (`id`, `make`, `model`, `trim_name`, `make_key`, `model_key`, `trim_key`, `year_from`, `year_to`, `rim_type`, `clip_style_code`, `tape_recommended`, `note`, `version`) VALUES ('r1','Honda','CR-V','','honda','crv','',2018,2022,'alloy','FN',0,'',2);
