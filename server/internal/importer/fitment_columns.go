@@ -41,21 +41,23 @@ func parseTrim(cell string) (string, error) {
 
 // newPartNumbersColumn converts between part numbers and product ids.
 func newPartNumbersColumn(stored *snapshot) column[rule] {
-	productsByID := indexRecords(stored.products, func(product catalog.Product) string { return product.ID })
-	productsByPartNumber := stored.indexProductsByPartNumber()
+	idsByPartNumber := make(map[string]string, len(stored.partNumbersByID))
+	for id, partNumber := range stored.partNumbersByID {
+		idsByPartNumber[catalog.NormalizePartNumber(partNumber)] = id
+	}
 
 	formatPartNumbers := func(productIDs []string) string {
 		partNumbers := make([]string, len(productIDs))
 		for index, id := range productIDs {
-			partNumbers[index] = productsByID[id].PartNumber
+			partNumbers[index] = stored.partNumbersByID[id]
 		}
 		return formatList(partNumbers)
 	}
 	parsePartNumbers := func(cell string) ([]string, error) {
 		var productIDs, unknownPartNumbers []string
 		for _, partNumber := range splitList(cell) {
-			if product := productsByPartNumber[catalog.NormalizePartNumber(partNumber)]; product != nil {
-				productIDs = append(productIDs, product.ID)
+			if id, isKnown := idsByPartNumber[catalog.NormalizePartNumber(partNumber)]; isKnown {
+				productIDs = append(productIDs, id)
 			} else {
 				unknownPartNumbers = append(unknownPartNumbers, partNumber)
 			}

@@ -34,6 +34,7 @@ type plan struct {
 }
 
 func newPlan(kind catalog.Kind, table spreadsheet.Table) *plan {
+	table.Rows = nil // The plan outlives the parsing, and the cells of a large file take tens of megabytes.
 	return &plan{kind: kind, table: table, problems: table.Problems}
 }
 

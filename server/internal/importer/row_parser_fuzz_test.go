@@ -17,6 +17,7 @@ func newFuzzSnapshot() *snapshot {
 			ID: "p1", PartNumber: "P1", Name: "Clip", Line: catalog.LineA, Category: catalog.CategoryClip, BoxQty: 25,
 			Material: catalog.MaterialZinc, WeightGrams: new(5.0), NominalUnit: catalog.UnitGram,
 		}},
+		partNumbersByID: map[string]string{"p1": "P1"},
 		rules: []rule{{
 			ID: "r1", Make: "Ford", Model: "F-150", YearFrom: 2015, YearTo: 2025, RimType: catalog.RimAlloy, ClipStyleCode: "MC",
 		}},

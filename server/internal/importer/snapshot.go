@@ -13,9 +13,11 @@ type snapshot struct {
 	version      catalog.Version
 	manufacturer catalog.Manufacturer
 	clipStyles   []catalog.ClipStyle
-	products     []catalog.Product
-	// rules is empty for Products.
-	rules []catalog.FitmentRule
+	// products is empty for Fitment, which needs only partNumbersByID.
+	products []catalog.Product
+	// partNumbersByID and rules are empty for Products.
+	partNumbersByID map[string]string
+	rules           []catalog.FitmentRule
 }
 
 func readSnapshot(ctx context.Context, store CatalogStore, subject Subject) (*snapshot, error) {
@@ -25,12 +27,14 @@ func readSnapshot(ctx context.Context, store CatalogStore, subject Subject) (*sn
 		if result.clipStyles, err = collectRecords(changes.ClipStyles); err != nil {
 			return err
 		}
-		if result.products, err = collectRecords(changes.Products); err != nil {
+		if subject == Products {
+			result.products, err = collectRecords(changes.Products)
 			return err
 		}
-		if subject == Fitment {
-			result.rules, err = collectRecords(changes.FitmentRules)
+		if result.partNumbersByID, err = collectPartNumbers(changes.Products); err != nil {
+			return err
 		}
+		result.rules, err = collectRecords(changes.FitmentRules)
 		return err
 	})
 	if err != nil {
@@ -48,6 +52,17 @@ func collectRecords[T any](sequence iter.Seq2[T, error]) ([]T, error) {
 		records = append(records, record)
 	}
 	return records, nil
+}
+
+func collectPartNumbers(products iter.Seq2[catalog.Product, error]) (map[string]string, error) {
+	partNumbersByID := map[string]string{}
+	for product, err := range products {
+		if err != nil {
+			return nil, err
+		}
+		partNumbersByID[product.ID] = product.PartNumber
+	}
+	return partNumbersByID, nil
 }
 
 func indexRecords[K comparable, T any](records []T, getKey func(T) K) map[K]*T {
