@@ -1,7 +1,6 @@
 package spreadsheet
 
 import (
-	"bytes"
 	"errors"
 	"fmt"
 	"regexp"
@@ -18,7 +17,8 @@ const excelPrecision = 15
 var (
 	errUnreadableWorkbook = Problem{Message: "The file is damaged, or it isn’t an Excel workbook. Save it again as .xlsx or CSV."}
 
-	displayedNumberPattern = regexp.MustCompile(`^ *-?[\d,]*\.?\d*(E[+-]\d+)? *$`)
+	// A fraction needs its whole part to match, because a date can also be displayed as 1/4.
+	displayedNumberPattern = regexp.MustCompile(`^ *-?([\d,]*\.?\d*(E[+-]\d+)?|\d+ +\d+/\d+) *$`)
 	zeroPaddedPattern      = regexp.MustCompile(`^0\d+$`)
 )
 
@@ -27,12 +27,9 @@ func readXLSX(content []byte, requested []RequestedColumn) (table Table, err err
 	if err != nil {
 		return Table{}, err
 	}
-	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{
-		UnzipSizeLimit:   MaxUnzippedBytes,
-		ShortDatePattern: "yyyy-mm-dd",
-	})
+	workbook, err := openWorkbook(content)
 	if err != nil {
-		return Table{}, errUnreadableWorkbook
+		return Table{}, err
 	}
 	defer func() { err = errors.Join(err, workbook.Close()) }()
 
@@ -47,11 +44,11 @@ func readXLSX(content []byte, requested []RequestedColumn) (table Table, err err
 
 	var merges verticalMerges
 	if hasMergedCells {
-		if merges, err = listVerticalMerges(workbook, source.sheetName); err != nil {
+		if merges, err = listVerticalMerges(workbook.File, source.sheetName); err != nil {
 			return Table{}, errUnreadableWorkbook
 		}
 	}
-	err = scanSheet(workbook, source.sheetName, excelize.TotalRows, func(rowNumber int, cells []string) error {
+	err = workbook.scanSheet(source.sheetName, excelize.TotalRows, func(rowNumber int, cells []string) error {
 		if rowNumber <= source.rowNumber {
 			return nil
 		}
@@ -67,7 +64,7 @@ type sheetHeader struct {
 }
 
 // findSheet returns the only visible sheet that has a header. Sheets with an identifying column rule out the others.
-func findSheet(workbook *excelize.File, requested []RequestedColumn) (sheetHeader, error) {
+func findSheet(workbook *workbookReader, requested []RequestedColumn) (sheetHeader, error) {
 	candidates, err := listSheetHeaders(workbook, requested)
 	if err != nil {
 		return sheetHeader{}, err
@@ -88,7 +85,7 @@ func findSheet(workbook *excelize.File, requested []RequestedColumn) (sheetHeade
 }
 
 // listSheetHeaders returns the header of each visible sheet that has one.
-func listSheetHeaders(workbook *excelize.File, requested []RequestedColumn) ([]sheetHeader, error) {
+func listSheetHeaders(workbook *workbookReader, requested []RequestedColumn) ([]sheetHeader, error) {
 	if workbook.SheetCount == 0 {
 		return nil, errUnreadableWorkbook
 	}
@@ -98,7 +95,7 @@ func listSheetHeaders(workbook *excelize.File, requested []RequestedColumn) ([]s
 			continue
 		}
 		var best header
-		err := scanSheet(workbook, sheetName, headerSearchRowCount, func(rowNumber int, cells []string) error {
+		err := workbook.scanSheet(sheetName, headerSearchRowCount, func(rowNumber int, cells []string) error {
 			if candidate := parseHeader(rowNumber, cells, requested); candidate.outranks(best) {
 				best = candidate
 			}
@@ -112,39 +109,6 @@ func listSheetHeaders(workbook *excelize.File, requested []RequestedColumn) ([]s
 		}
 	}
 	return headers, nil
-}
-
-// scanSheet calls visit for each row up to lastRowNumber. An excelize iterator yields either displayed or stored
-// values, and resolveCell needs both, so two iterators advance together.
-func scanSheet(workbook *excelize.File, sheetName string, lastRowNumber int, visit func(int, []string) error) error {
-	displayedRows, err := workbook.Rows(sheetName)
-	if err != nil {
-		return errUnreadableWorkbook
-	}
-	defer displayedRows.Close()
-	storedRows, err := workbook.Rows(sheetName)
-	if err != nil {
-		return errUnreadableWorkbook
-	}
-	defer storedRows.Close()
-
-	for rowNumber := 1; rowNumber <= lastRowNumber && displayedRows.Next() && storedRows.Next(); rowNumber++ {
-		displayedCells, displayedErr := displayedRows.Columns()
-		cells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
-		if displayedErr != nil || storedErr != nil {
-			return errUnreadableWorkbook
-		}
-		for index := range min(len(cells), len(displayedCells)) {
-			cells[index] = resolveCell(displayedCells[index], cells[index])
-		}
-		if err := visit(rowNumber, cells); err != nil {
-			return err
-		}
-	}
-	if displayedRows.Error() != nil {
-		return errUnreadableWorkbook
-	}
-	return nil
 }
 
 // resolveCell returns the displayed text, unless a number format has rounded, grouped or abbreviated the stored number.
