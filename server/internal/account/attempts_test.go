@@ -5,6 +5,7 @@ import (
 
 	"rimwise/server/internal/account"
 	"rimwise/server/internal/account/accounttest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func (f *fixture) failSignIn(attemptCount int) {
@@ -22,8 +23,8 @@ func TestConcurrentSignInsGetTenAttemptsWhetherOrNotTheEmailExists(t *testing.T)
 			return err
 		})
 
-		assertEqual(t, counts[account.ErrInvalidCredentials], 10)
-		assertEqual(t, counts[account.ErrTooManyAttempts], 6)
+		assert.Equal(t, counts[account.ErrInvalidCredentials], 10)
+		assert.Equal(t, counts[account.ErrTooManyAttempts], 6)
 	}
 }
 
@@ -59,9 +60,9 @@ func TestFourthResetRequestIsRefusedWhetherOrNotTheEmailExists(t *testing.T) {
 	f := newFixture(t)
 	for _, email := range []string{editorEmail, unknownEmail} {
 		for range 3 {
-			requireError(t, f.RequestPasswordReset(t.Context(), email), nil)
+			assert.NoError(t, f.RequestPasswordReset(t.Context(), email))
 		}
 
-		requireError(t, f.RequestPasswordReset(t.Context(), email), account.ErrTooManyAttempts)
+		assert.ErrorIs(t, f.RequestPasswordReset(t.Context(), email), account.ErrTooManyAttempts)
 	}
 }

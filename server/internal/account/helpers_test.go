@@ -11,6 +11,7 @@ import (
 	"rimwise/server/internal/account"
 	"rimwise/server/internal/account/accounttest"
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const (
@@ -46,26 +47,26 @@ func newFixture(t *testing.T) *fixture {
 func (f *fixture) signIn(email string) (sessionToken string) {
 	f.t.Helper()
 	sessionToken, err := f.SignIn(f.t.Context(), email, accounttest.Password)
-	requireError(f.t, err, nil)
+	assert.NoError(f.t, err)
 	return sessionToken
 }
 
 func (f *fixture) inviteEditor() (token string) {
 	f.t.Helper()
-	requireError(f.t, f.InviteEditor(f.t.Context(), invitedEmail), nil)
+	assert.NoError(f.t, f.InviteEditor(f.t.Context(), invitedEmail))
 	return f.outbox.GetLatestToken(f.t)
 }
 
 func (f *fixture) requestReset() (token string) {
 	f.t.Helper()
-	requireError(f.t, f.RequestPasswordReset(f.t.Context(), editorEmail), nil)
+	assert.NoError(f.t, f.RequestPasswordReset(f.t.Context(), editorEmail))
 	return f.outbox.GetLatestToken(f.t)
 }
 
 func (f *fixture) findEditor(email string) account.Editor {
 	f.t.Helper()
 	editors, err := f.ListEditors(f.t.Context())
-	requireError(f.t, err, nil)
+	assert.NoError(f.t, err)
 	for _, editor := range editors {
 		if editor.Email == email {
 			return editor
@@ -78,7 +79,7 @@ func (f *fixture) findEditor(email string) account.Editor {
 func (f *fixture) requireSignInError(email, password string, expected error) {
 	f.t.Helper()
 	_, actual := f.SignIn(f.t.Context(), email, password)
-	requireError(f.t, actual, expected)
+	assert.ErrorIs(f.t, actual, expected)
 }
 
 // requireSessionError authenticates on a second service, which stands for another server instance.
@@ -88,13 +89,13 @@ func (f *fixture) requireSessionError(sessionToken string, expected error) {
 		config.Now = func() time.Time { return f.now }
 	})
 	_, actual := otherInstance.Authenticate(f.t.Context(), sessionToken)
-	requireError(f.t, actual, expected)
+	assert.ErrorIs(f.t, actual, expected)
 }
 
 func (f *fixture) requireRedeemError(token string, expected error) {
 	f.t.Helper()
 	_, actual := f.RedeemToken(f.t.Context(), token, newPassword)
-	requireError(f.t, actual, expected)
+	assert.ErrorIs(f.t, actual, expected)
 }
 
 // countConcurrentResults runs callCount calls at once and counts them by returned error.
@@ -110,18 +111,4 @@ func countConcurrentResults(callCount int, call func(index int) error) map[error
 		counts[err]++
 	}
 	return counts
-}
-
-func requireError(t *testing.T, actual, expected error) {
-	t.Helper()
-	if !errors.Is(actual, expected) {
-		t.Fatalf("actual error %v, expected %v", actual, expected)
-	}
-}
-
-func assertEqual[T comparable](t *testing.T, actual, expected T) {
-	t.Helper()
-	if actual != expected {
-		t.Errorf("actual %v, expected %v", actual, expected)
-	}
 }

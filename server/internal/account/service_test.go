@@ -6,6 +6,7 @@ import (
 
 	"rimwise/server/internal/account"
 	"rimwise/server/internal/account/accounttest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestCreateEditorRefusesInvalidInput(t *testing.T) {
@@ -26,7 +27,7 @@ func TestCreateEditorRefusesInvalidInput(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			_, actual := account.CreateEditor(t.Context(), nil, testCase.email, testCase.password)
 
-			requireError(t, actual, testCase.expected)
+			assert.ErrorIs(t, actual, testCase.expected)
 		})
 	}
 }
@@ -35,7 +36,7 @@ func TestLastActiveEditorCannotBeDeactivated(t *testing.T) {
 	f := newFixture(t)
 	f.inviteEditor()
 
-	requireError(t, f.DeactivateEditor(t.Context(), f.editor.ID), account.ErrLastActiveEditor)
+	assert.ErrorIs(t, f.DeactivateEditor(t.Context(), f.editor.ID), account.ErrLastActiveEditor)
 }
 
 func TestConcurrentDeactivationsLeaveOneActiveEditor(t *testing.T) {
@@ -49,17 +50,17 @@ func TestConcurrentDeactivationsLeaveOneActiveEditor(t *testing.T) {
 		return f.DeactivateEditor(t.Context(), editors[index].ID)
 	})
 
-	assertEqual(t, counts[nil], 3)
-	assertEqual(t, counts[account.ErrLastActiveEditor], 1)
+	assert.Equal(t, counts[nil], 3)
+	assert.Equal(t, counts[account.ErrLastActiveEditor], 1)
 }
 
 func TestReactivationRestoresThePasswordButNotSessionsOrLinks(t *testing.T) {
 	f := newFixture(t)
 	accounttest.CreateEditor(t, f.db, "other@example.com")
 	sessionToken, resetToken := f.signIn(editorEmail), f.requestReset()
-	requireError(t, f.DeactivateEditor(t.Context(), f.editor.ID), nil)
+	assert.NoError(t, f.DeactivateEditor(t.Context(), f.editor.ID))
 
-	requireError(t, f.ReactivateEditor(t.Context(), f.editor.ID), nil)
+	assert.NoError(t, f.ReactivateEditor(t.Context(), f.editor.ID))
 
 	f.requireSessionError(sessionToken, account.ErrInvalidSession)
 	f.requireRedeemError(resetToken, account.ErrInvalidToken)
@@ -70,9 +71,9 @@ func TestDeactivationCancelsAnInvitationAndItsQueuedJob(t *testing.T) {
 	f := newFixture(t)
 	token := f.inviteEditor()
 
-	requireError(t, f.DeactivateEditor(t.Context(), f.findEditor(invitedEmail).ID), nil)
-	requireError(t, f.SendInvitation(t.Context(), invitedEmail), nil)
+	assert.NoError(t, f.DeactivateEditor(t.Context(), f.findEditor(invitedEmail).ID))
+	assert.NoError(t, f.SendInvitation(t.Context(), invitedEmail))
 
 	f.requireRedeemError(token, account.ErrInvalidToken)
-	assertEqual(t, len(f.outbox.ListMessages()), 1)
+	assert.Equal(t, len(f.outbox.ListMessages()), 1)
 }

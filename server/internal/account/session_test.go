@@ -8,6 +8,7 @@ import (
 
 	"rimwise/server/internal/account"
 	"rimwise/server/internal/account/accounttest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestSignInIgnoresEmailCaseAndSurroundingSpaces(t *testing.T) {
@@ -15,15 +16,15 @@ func TestSignInIgnoresEmailCaseAndSurroundingSpaces(t *testing.T) {
 
 	editor, err := f.Authenticate(t.Context(), f.signIn("  Editor@Example.COM "))
 
-	requireError(t, err, nil)
-	assertEqual(t, editor.ID, f.editor.ID)
+	assert.NoError(t, err)
+	assert.Equal(t, editor.ID, f.editor.ID)
 }
 
 func TestEverySignInFailureGivesTheSameError(t *testing.T) {
 	f := newFixture(t)
 	f.inviteEditor()
 	deactivated := accounttest.CreateEditor(t, f.db, "former@example.com")
-	requireError(t, f.DeactivateEditor(t.Context(), deactivated.ID), nil)
+	assert.NoError(t, f.DeactivateEditor(t.Context(), deactivated.ID))
 
 	f.requireSignInError(editorEmail, "wrong", account.ErrInvalidCredentials)
 	f.requireSignInError(unknownEmail, accounttest.Password, account.ErrInvalidCredentials)
@@ -36,7 +37,7 @@ func TestSignInRefusesBytesAfterA72BytePassword(t *testing.T) {
 	f := newFixture(t)
 	password := strings.Repeat("x", 72)
 	_, err := f.ChangePassword(t.Context(), f.editor, accounttest.Password, password)
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 
 	f.requireSignInError(editorEmail, password+"y", account.ErrInvalidCredentials)
 	f.requireSignInError(editorEmail, password, nil)
@@ -46,7 +47,7 @@ func TestSignOutEndsOnlyThatSession(t *testing.T) {
 	f := newFixture(t)
 	ended, other := f.signIn(editorEmail), f.signIn(editorEmail)
 
-	requireError(t, f.SignOut(t.Context(), ended), nil)
+	assert.NoError(t, f.SignOut(t.Context(), ended))
 
 	f.requireSessionError(ended, account.ErrInvalidSession)
 	f.requireSessionError(other, nil)
@@ -65,11 +66,11 @@ func TestSessionNeedsTheServersSignature(t *testing.T) {
 	f := newFixture(t)
 	var claims jwt.RegisteredClaims
 	_, _, err := jwt.NewParser().ParseUnverified(f.signIn(editorEmail), &claims)
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 	withOtherSecret, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte(strings.Repeat("k", 32)))
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 	unsigned, err := jwt.NewWithClaims(jwt.SigningMethodNone, claims).SignedString(jwt.UnsafeAllowNoneSignatureType)
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 
 	f.requireSessionError(withOtherSecret, account.ErrInvalidSession)
 	f.requireSessionError(unsigned, account.ErrInvalidSession)
@@ -81,7 +82,7 @@ func TestChangePasswordRevokesEarlierSessionsLinksAndPassword(t *testing.T) {
 
 	newSession, err := f.ChangePassword(t.Context(), f.editor, accounttest.Password, newPassword)
 
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 	f.requireSessionError(newSession, nil)
 	f.requireSessionError(earlierSession, account.ErrInvalidSession)
 	f.requireRedeemError(resetToken, account.ErrInvalidToken)
@@ -93,6 +94,6 @@ func TestChangePasswordNeedsTheCurrentPassword(t *testing.T) {
 
 	_, err := f.ChangePassword(t.Context(), f.editor, "wrong", newPassword)
 
-	requireError(t, err, account.ErrInvalidCredentials)
+	assert.ErrorIs(t, err, account.ErrInvalidCredentials)
 	f.requireSignInError(editorEmail, accounttest.Password, nil)
 }

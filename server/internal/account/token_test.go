@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"rimwise/server/internal/account"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestAcceptedInvitationActivatesAndSignsInTheEditor(t *testing.T) {
@@ -14,9 +15,9 @@ func TestAcceptedInvitationActivatesAndSignsInTheEditor(t *testing.T) {
 
 	sessionToken, err := f.RedeemToken(t.Context(), f.inviteEditor(), newPassword)
 
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 	f.requireSessionError(sessionToken, nil)
-	assertEqual(t, f.findEditor(invitedEmail).Status, account.StatusActive)
+	assert.Equal(t, f.findEditor(invitedEmail).Status, account.StatusActive)
 }
 
 func TestLinkCarriesItsTokenInTheFragment(t *testing.T) {
@@ -25,8 +26,8 @@ func TestLinkCarriesItsTokenInTheFragment(t *testing.T) {
 	token := f.inviteEditor()
 
 	message := f.outbox.ListMessages()[0]
-	assertEqual(t, message.To, invitedEmail)
-	assertEqual(t, strings.Contains(message.Body, "\nhttps://rimwise.example.com/console/invitation#"+token+"\n"), true)
+	assert.Equal(t, message.To, invitedEmail)
+	assert.Equal(t, strings.Contains(message.Body, "\nhttps://rimwise.example.com/console/invitation#"+token+"\n"), true)
 }
 
 func TestTokenIsStoredAsItsHash(t *testing.T) {
@@ -34,9 +35,9 @@ func TestTokenIsStoredAsItsHash(t *testing.T) {
 	expected := sha256.Sum256([]byte(f.requestReset()))
 
 	var actual string
-	requireError(t, f.db.GetContext(t.Context(), &actual, `SELECT secret_hash FROM editor_tokens`), nil)
+	assert.NoError(t, f.db.GetContext(t.Context(), &actual, `SELECT secret_hash FROM editor_tokens`))
 
-	assertEqual(t, actual, string(expected[:]))
+	assert.Equal(t, actual, string(expected[:]))
 }
 
 func TestTokenWorksOnceUnderConcurrentUse(t *testing.T) {
@@ -48,8 +49,8 @@ func TestTokenWorksOnceUnderConcurrentUse(t *testing.T) {
 		return err
 	})
 
-	assertEqual(t, counts[nil], 1)
-	assertEqual(t, counts[account.ErrInvalidToken], 7)
+	assert.Equal(t, counts[nil], 1)
+	assert.Equal(t, counts[account.ErrInvalidToken], 7)
 }
 
 func TestResetTokenExpiresAfterAnHourAndInvitationAfterAWeek(t *testing.T) {
@@ -70,7 +71,7 @@ func TestRefusedPasswordLeavesTheTokenUsable(t *testing.T) {
 
 	_, err := f.RedeemToken(t.Context(), token, "short")
 
-	requireError(t, err, account.ErrPasswordTooShort)
+	assert.ErrorIs(t, err, account.ErrPasswordTooShort)
 	f.requireRedeemError(token, nil)
 }
 
@@ -88,30 +89,30 @@ func TestPasswordResetIsSentOnlyToActiveEditors(t *testing.T) {
 	f := newFixture(t)
 	f.inviteEditor()
 
-	requireError(t, f.RequestPasswordReset(t.Context(), unknownEmail), nil)
-	requireError(t, f.RequestPasswordReset(t.Context(), invitedEmail), nil)
+	assert.NoError(t, f.RequestPasswordReset(t.Context(), unknownEmail))
+	assert.NoError(t, f.RequestPasswordReset(t.Context(), invitedEmail))
 
-	assertEqual(t, len(f.outbox.ListMessages()), 1)
+	assert.Equal(t, len(f.outbox.ListMessages()), 1)
 }
 
 func TestQueueOutageGivesTheSameResetErrorWhetherOrNotTheEmailExists(t *testing.T) {
 	f := newFixture(t)
 	f.outbox.QueueError = errOutage
 
-	requireError(t, f.RequestPasswordReset(t.Context(), editorEmail), account.ErrQueueUnavailable)
-	requireError(t, f.RequestPasswordReset(t.Context(), unknownEmail), account.ErrQueueUnavailable)
+	assert.ErrorIs(t, f.RequestPasswordReset(t.Context(), editorEmail), account.ErrQueueUnavailable)
+	assert.ErrorIs(t, f.RequestPasswordReset(t.Context(), unknownEmail), account.ErrQueueUnavailable)
 }
 
 func TestInvitationIsKeptThroughAQueueOutageAndCanBeResent(t *testing.T) {
 	f := newFixture(t)
 	f.outbox.QueueError = errOutage
-	requireError(t, f.InviteEditor(t.Context(), invitedEmail), account.ErrQueueUnavailable)
-	assertEqual(t, f.findEditor(invitedEmail).DeliveryStatus, account.DeliveryFailed)
+	assert.ErrorIs(t, f.InviteEditor(t.Context(), invitedEmail), account.ErrQueueUnavailable)
+	assert.Equal(t, f.findEditor(invitedEmail).DeliveryStatus, account.DeliveryFailed)
 	f.outbox.QueueError = nil
 
-	requireError(t, f.ResendInvitation(t.Context(), f.findEditor(invitedEmail).ID), nil)
+	assert.NoError(t, f.ResendInvitation(t.Context(), f.findEditor(invitedEmail).ID))
 
-	assertEqual(t, f.findEditor(invitedEmail).DeliveryStatus, account.DeliverySent)
+	assert.Equal(t, f.findEditor(invitedEmail).DeliveryStatus, account.DeliverySent)
 	f.requireRedeemError(f.outbox.GetLatestToken(t), nil)
 }
 
@@ -119,16 +120,16 @@ func TestMailFailureFailsTheJobAndMarksTheDelivery(t *testing.T) {
 	f := newFixture(t)
 	f.outbox.MailError = errOutage
 
-	requireError(t, f.SendPasswordReset(t.Context(), editorEmail), errOutage)
+	assert.ErrorIs(t, f.SendPasswordReset(t.Context(), editorEmail), errOutage)
 
-	assertEqual(t, f.findEditor(editorEmail).DeliveryStatus, account.DeliveryFailed)
+	assert.Equal(t, f.findEditor(editorEmail).DeliveryStatus, account.DeliveryFailed)
 }
 
 func TestActiveEditorCannotBeInvitedAgain(t *testing.T) {
 	f := newFixture(t)
 
-	requireError(t, f.InviteEditor(t.Context(), "EDITOR@example.com"), account.ErrEmailTaken)
-	requireError(t, f.ResendInvitation(t.Context(), f.editor.ID), account.ErrNotInvited)
+	assert.ErrorIs(t, f.InviteEditor(t.Context(), "EDITOR@example.com"), account.ErrEmailTaken)
+	assert.ErrorIs(t, f.ResendInvitation(t.Context(), f.editor.ID), account.ErrNotInvited)
 }
 
 func TestInvitationIsListedAsExpiredAfterAWeek(t *testing.T) {
@@ -137,6 +138,6 @@ func TestInvitationIsListedAsExpiredAfterAWeek(t *testing.T) {
 
 	invited := f.findEditor(invitedEmail)
 
-	assertEqual(t, invited.IsInvitationExpired(f.now.Add(167*time.Hour)), false)
-	assertEqual(t, invited.IsInvitationExpired(f.now.Add(169*time.Hour)), true)
+	assert.Equal(t, invited.IsInvitationExpired(f.now.Add(167*time.Hour)), false)
+	assert.Equal(t, invited.IsInvitationExpired(f.now.Add(169*time.Hour)), true)
 }

@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 type barcodeCase struct {
@@ -31,7 +32,7 @@ func readBarcodeCases(t testing.TB) []barcodeCase {
 func TestNormalizeBarcodeMatchesTheTableSharedWithTheApp(t *testing.T) {
 	for _, testCase := range readBarcodeCases(t) {
 		t.Run(testCase.Name, func(t *testing.T) {
-			assertEqual(t, catalog.NormalizeBarcode(testCase.Payload), testCase.Expected)
+			assert.Equal(t, catalog.NormalizeBarcode(testCase.Payload), testCase.Expected)
 		})
 	}
 }
@@ -46,7 +47,7 @@ func TestNormalizeTypedBarcode(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.Name, func(t *testing.T) {
-			assertEqual(t, catalog.NormalizeTypedBarcode(testCase.Payload), testCase.Expected)
+			assert.Equal(t, catalog.NormalizeTypedBarcode(testCase.Payload), testCase.Expected)
 		})
 	}
 }
@@ -58,15 +59,15 @@ func FuzzNormalizeBarcode(f *testing.F) {
 	}
 	f.Fuzz(func(t *testing.T, payload string) {
 		key := catalog.NormalizeBarcode(payload)
-		assertEqual(t, key, strings.ToUpper(strings.TrimSpace(key)))
+		assert.Equal(t, key, strings.ToUpper(strings.TrimSpace(key)))
 
 		upserts := withProducts(createProduct("p1", func(product *catalog.Product) { product.Barcodes = []string{payload} }))
 		if len(listFieldErrors(t, catalog.Records{}, upserts)) > 0 {
 			return
 		}
 		for _, storedKey := range normalizeRecords(t, upserts).Products[0].Barcodes {
-			assertEqual(t, catalog.NormalizeBarcode(storedKey), storedKey)
-			assertEqual(t, catalog.NormalizeBarcode("]C0"+strings.ToLower(storedKey)+"\r\n"), storedKey)
+			assert.Equal(t, catalog.NormalizeBarcode(storedKey), storedKey)
+			assert.Equal(t, catalog.NormalizeBarcode("]C0"+strings.ToLower(storedKey)+"\r\n"), storedKey)
 		}
 	})
 }
@@ -74,5 +75,5 @@ func FuzzNormalizeBarcode(f *testing.F) {
 func TestBarcodeKeysAreFormattedAsPrinted(t *testing.T) {
 	actual := catalog.FormatBarcodes([]string{"00000096385074", "00040000000129", "02100000001255", "10040000000126", "00-AZ"})
 
-	assertEqual(t, actual, []string{"96385074", "040000000129", "2100000001255", "10040000000126", "00-AZ"})
+	assert.Equal(t, actual, []string{"96385074", "040000000129", "2100000001255", "10040000000126", "00-AZ"})
 }

@@ -5,9 +5,6 @@ import (
 	"fmt"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
-	"github.com/google/go-cmp/cmp/cmpopts"
-
 	"rimwise/server/internal/catalog"
 )
 
@@ -87,11 +84,4 @@ func formatErrors(t *testing.T, stored, upserts catalog.Records, deletions ...ca
 		text += fmt.Sprintf("%s: %s", fieldError.Field, fieldError.Message)
 	}
 	return text
-}
-
-func assertEqual[T any](t *testing.T, actual, expected T) {
-	t.Helper()
-	if diff := cmp.Diff(expected, actual, cmpopts.EquateEmpty()); diff != "" {
-		t.Fatalf("mismatch (-expected +actual):\n%s", diff)
-	}
 }

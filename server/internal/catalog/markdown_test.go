@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestRenderArticleBody(t *testing.T) {
@@ -36,7 +37,7 @@ func TestRenderArticleBody(t *testing.T) {
 			if err != nil {
 				t.Fatal(err)
 			}
-			assertEqual(t, strings.ReplaceAll(actual, "\n", ""), testCase.expected)
+			assert.Equal(t, strings.ReplaceAll(actual, "\n", ""), testCase.expected)
 		})
 	}
 }

@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestProductIsStoredInOneSpelling(t *testing.T) {
@@ -16,9 +17,9 @@ func TestProductIsStoredInOneSpelling(t *testing.T) {
 
 	actual := normalizeRecords(t, withProducts(typed)).Products[0]
 
-	assertEqual(t, actual, catalog.Product{
+	assert.Equal(t, actual, catalog.Product{
 		ID: "p1", PartNumber: "AZ-MC025", Name: "Coated zinc clip", Description: "One\nTwo",
-		Barcodes: []string{"00040000000129", "AZ-1"}, ClipStyleCode: "MC", Series: "Citroën",
+		Barcodes: []string{"00040000000129", "AZ-1"}, ClipStyleCode: "MC", Series: "Citroën", ArticleIDs: []string{},
 		RimTypes:    []catalog.RimType{catalog.RimSteel, catalog.RimAlloy},
 		WeightGrams: new(7.087375), NominalUnit: catalog.UnitOunce, Material: catalog.MaterialNone,
 	})
@@ -27,7 +28,7 @@ func TestProductIsStoredInOneSpelling(t *testing.T) {
 func TestUnitWithoutAWeightIsDropped(t *testing.T) {
 	actual := normalizeRecords(t, withProducts(catalog.Product{NominalUnit: catalog.UnitGram})).Products[0]
 
-	assertEqual(t, actual.NominalUnit, "")
+	assert.Equal(t, actual.NominalUnit, "")
 }
 
 func TestStampedWeightSurvivesConversion(t *testing.T) {
@@ -44,11 +45,11 @@ func TestStampedWeightSurvivesConversion(t *testing.T) {
 func TestDashAsTrimMeansNoTrim(t *testing.T) {
 	actual := normalizeRecords(t, withRules(catalog.FitmentRule{Trim: " - "})).FitmentRules[0]
 
-	assertEqual(t, actual.Trim, "")
+	assert.Equal(t, actual.Trim, "")
 }
 
 func TestVehicleNamesCompareWithoutCaseSpacesOrHyphens(t *testing.T) {
 	for _, spelling := range []string{"F-150", "f150", " F 150\t", "F\u2011150", "F–150"} {
-		assertEqual(t, catalog.NormalizeVehicleName(spelling), "f150")
+		assert.Equal(t, catalog.NormalizeVehicleName(spelling), "f150")
 	}
 }

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func createProductAtVersion(name string, version int64) catalog.Product {
@@ -32,7 +33,7 @@ func TestOptimisticConcurrency(t *testing.T) {
 			_, err := planBatch(t, stored, testCase.upserts, testCase.deletions...)
 
 			actual, _ := errors.AsType[*catalog.ConflictError](err)
-			assertEqual(t, actual, testCase.expected)
+			assert.Equal(t, actual, testCase.expected)
 		})
 	}
 }
@@ -45,15 +46,15 @@ func TestAnotherSpellingOfTheSameValuesIsUnchanged(t *testing.T) {
 
 	plan, err := planBatch(t, withProducts(stored), withProducts(typed))
 
-	assertEqual(t, err, nil)
-	assertEqual(t, plan.Outcomes[catalog.KindProduct], []catalog.Outcome{{ID: "p1", Status: catalog.StatusUnchanged}})
+	assert.Equal(t, err, nil)
+	assert.Equal(t, plan.Outcomes[catalog.KindProduct], []catalog.Outcome{{ID: "p1", Status: catalog.StatusUnchanged}})
 }
 
 func TestDeletingAnAbsentRecordChangesNothing(t *testing.T) {
 	plan, err := planBatch(t, catalog.Records{}, catalog.Records{}, catalog.Deletion{Kind: catalog.KindContact, ID: "gone", Version: 2})
 
-	assertEqual(t, err, nil)
-	assertEqual(t, plan.ChangeCount, 0)
+	assert.Equal(t, err, nil)
+	assert.Equal(t, plan.ChangeCount, 0)
 }
 
 func TestSummaryNamesSingleRecordsAndCountsSeveral(t *testing.T) {
@@ -64,20 +65,20 @@ func TestSummaryNamesSingleRecordsAndCountsSeveral(t *testing.T) {
 
 	plan, err := planBatch(t, withRules(createRule("r1")), upserts)
 
-	assertEqual(t, err, nil)
-	assertEqual(t, plan.Summarize(), "Added 2 products, changed fitment rule 2018–2022 Honda Accord Sport, alloy rims")
+	assert.Equal(t, err, nil)
+	assert.Equal(t, plan.Summarize(), "Added 2 products, changed fitment rule 2018–2022 Honda Accord Sport, alloy rims")
 }
 
 func TestNewClipStyleCannotOverwriteAStoredOne(t *testing.T) {
 	upserts := catalog.Records{ClipStyles: []catalog.ClipStyle{{Code: "mc", Name: "Other", Version: catalog.VersionNew}}}
 
-	assertEqual(t, formatErrors(t, catalog.Records{}, upserts), "code: The clip style MC already exists.")
+	assert.Equal(t, formatErrors(t, catalog.Records{}, upserts), "code: The clip style MC already exists.")
 }
 
 func TestRecordCannotAppearTwiceInABatch(t *testing.T) {
 	actual := listFieldErrors(t, catalog.Records{}, withProducts(createProduct("p1"), createProduct("p1")))
 
-	assertEqual(t, actual, []catalog.FieldError{{
+	assert.Equal(t, actual, []catalog.FieldError{{
 		Kind: catalog.KindProduct, Index: 1, OtherIndex: 0, Field: "id", Message: "The product PN-p1 (Weight) is listed twice.",
 	}})
 }
@@ -87,13 +88,13 @@ func TestRecordCannotBeSavedAndDeletedInOneBatch(t *testing.T) {
 
 	actual := formatErrors(t, records, records, catalog.Deletion{Kind: catalog.KindProduct, ID: "p1"})
 
-	assertEqual(t, actual, "id: The product PN-p1 (Weight) cannot be saved and deleted at once.")
+	assert.Equal(t, actual, "id: The product PN-p1 (Weight) cannot be saved and deleted at once.")
 }
 
 func TestRecordCannotReferToOneThatTheBatchDeletes(t *testing.T) {
 	actual := formatErrors(t, catalog.Records{}, withRules(createRule("r1")), catalog.Deletion{Kind: catalog.KindClipStyle, ID: "FN"})
 
-	assertEqual(t, actual, "clipStyleCode: There is no clip style FN. Check the code, or add the clip style first.")
+	assert.Equal(t, actual, "clipStyleCode: There is no clip style FN. Check the code, or add the clip style first.")
 }
 
 func TestDeletionErrorNamesFiveUsersAndCountsTheRest(t *testing.T) {
@@ -104,8 +105,8 @@ func TestDeletionErrorNamesFiveUsersAndCountsTheRest(t *testing.T) {
 
 	actual := listFieldErrors(t, stored, catalog.Records{}, catalog.Deletion{Kind: catalog.KindClipStyle, ID: "FN"})
 
-	assertEqual(t, len(actual), 1)
-	assertEqual(t, actual[0].Referrers, []string{
+	assert.Equal(t, len(actual), 1)
+	assert.Equal(t, actual[0].Referrers, []string{
 		"product PN-0 (Weight)", "product PN-1 (Weight)", "product PN-2 (Weight)", "product PN-3 (Weight)",
 		"product PN-4 (Weight)", "and 2 more",
 	})

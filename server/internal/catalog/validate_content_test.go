@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestContentValidation(t *testing.T) {
@@ -64,7 +65,7 @@ func TestContentValidation(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
-			assertEqual(t, formatErrors(t, catalog.Records{}, testCase.upserts), testCase.expected)
+			assert.Equal(t, formatErrors(t, catalog.Records{}, testCase.upserts), testCase.expected)
 		})
 	}
 }

@@ -30,7 +30,7 @@ func (state *planner) validateProduct(validator recordValidator, product Product
 		MaterialZinc, MaterialSteel, MaterialLead, MaterialNone)
 	validateWeight(validator, product)
 	if product.BoxQty < 1 || product.BoxQty > maxBoxQty {
-		validator.addError("boxQty", "The box quantity must be a whole number from 1 to %d.", maxBoxQty)
+		validator.addError("boxQty", "Enter the pieces per box, from 1 to %d.", maxBoxQty)
 	}
 	for _, rimType := range product.RimTypes {
 		checkChoice(validator, "rimTypes", "rim type", rimType, rimTypeOrder...)

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func setBarcodes(barcodes ...string) func(*catalog.Product) {
@@ -61,7 +62,7 @@ func TestProductValidation(t *testing.T) {
 		},
 		{
 			"empty box", func(product *catalog.Product) { product.BoxQty = 0 },
-			"boxQty: The box quantity must be a whole number from 1 to 100000.",
+			"boxQty: Enter the pieces per box, from 1 to 100000.",
 		},
 		{"zero weight", setWeight(0, catalog.UnitGram), weightError},
 		{"weight that is not a number", setWeight(math.NaN(), catalog.UnitGram), weightError},
@@ -102,7 +103,7 @@ func TestProductValidation(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
-			assertEqual(t, formatErrors(t, stored, withProducts(createProduct("p1", testCase.edit))), testCase.expected)
+			assert.Equal(t, formatErrors(t, stored, withProducts(createProduct("p1", testCase.edit))), testCase.expected)
 		})
 	}
 }
@@ -110,7 +111,7 @@ func TestProductValidation(t *testing.T) {
 func TestCollisionWithinABatchNamesBothRecords(t *testing.T) {
 	upserts := withProducts(createProduct("p1"), createProduct("p2", setBarcodes("A1")), createProduct("p3", setBarcodes("a1")))
 
-	assertEqual(t, listFieldErrors(t, catalog.Records{}, upserts), []catalog.FieldError{{
+	assert.Equal(t, listFieldErrors(t, catalog.Records{}, upserts), []catalog.FieldError{{
 		Kind: catalog.KindProduct, Index: 2, OtherIndex: 1, Field: "barcodes",
 		Message: "The barcode A1 already belongs to PN-p2 (Weight).",
 	}})
@@ -120,5 +121,5 @@ func TestBarcodeCanMoveBetweenProductsInOneBatch(t *testing.T) {
 	stored := withProducts(createProduct("p1", setBarcodes("A1")))
 	upserts := withProducts(createProduct("p2", setBarcodes("A1")), createProduct("p1"))
 
-	assertEqual(t, formatErrors(t, stored, upserts), "")
+	assert.Equal(t, formatErrors(t, stored, upserts), "")
 }

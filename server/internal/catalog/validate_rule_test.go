@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 type ruleEdit = func(*catalog.FitmentRule)
@@ -50,7 +51,7 @@ func TestRuleValidation(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
-			assertEqual(t, formatErrors(t, stored, withRules(createRule("r1", testCase.edit))), testCase.expected)
+			assert.Equal(t, formatErrors(t, stored, withRules(createRule("r1", testCase.edit))), testCase.expected)
 		})
 	}
 }
@@ -78,7 +79,7 @@ func TestRulesWithDifferentClipStyles(t *testing.T) {
 			actual := listFieldErrors(t,
 				withRules(createRule("stored", testCase.editStored)), withRules(createRule("new", useClipStyleMC, testCase.editNew)))
 
-			assertEqual(t, len(actual) == 1, testCase.expectedOverlap)
+			assert.Equal(t, len(actual) == 1, testCase.expectedOverlap)
 		})
 	}
 }
@@ -86,7 +87,7 @@ func TestRulesWithDifferentClipStyles(t *testing.T) {
 func TestContradictionWithinABatchNamesBothRulesAndAYear(t *testing.T) {
 	upserts := withRules(createRule("r1"), createRule("r2", useClipStyleMC, setYears(2021, 2025), setRimType(catalog.RimAny)))
 
-	assertEqual(t, listFieldErrors(t, catalog.Records{}, upserts), []catalog.FieldError{{
+	assert.Equal(t, listFieldErrors(t, catalog.Records{}, upserts), []catalog.FieldError{{
 		Kind: catalog.KindFitmentRule, Index: 1, OtherIndex: 0, Field: "clipStyleCode",
 		Message: "This would give the 2021 Honda Accord two clip styles: MC here, and FN in the rule for " +
 			"2018–2022 Honda Accord, alloy rims.",
@@ -94,17 +95,17 @@ func TestContradictionWithinABatchNamesBothRulesAndAYear(t *testing.T) {
 }
 
 func TestOverlappingRulesMayShareAClipStyle(t *testing.T) {
-	assertEqual(t, formatErrors(t, withRules(createRule("r1")), withRules(createRule("r2", setYears(2020, 2025)))), "")
+	assert.Equal(t, formatErrors(t, withRules(createRule("r1")), withRules(createRule("r2", setYears(2020, 2025)))), "")
 }
 
 func TestRuleCannotRepeatAnotherRule(t *testing.T) {
 	actual := formatErrors(t, withRules(createRule("r1")), withRules(createRule("r2")))
 
-	assertEqual(t, actual, "model: There is already a rule for 2018–2022 Honda Accord, alloy rims.")
+	assert.Equal(t, actual, "model: There is already a rule for 2018–2022 Honda Accord, alloy rims.")
 }
 
 func TestNarrowingARuleFreesItsYearsInTheSameBatch(t *testing.T) {
 	upserts := withRules(createRule("r2", useClipStyleMC, setYears(2021, 2022)), createRule("r1", setYears(2018, 2020)))
 
-	assertEqual(t, formatErrors(t, withRules(createRule("r1")), upserts), "")
+	assert.Equal(t, formatErrors(t, withRules(createRule("r1")), upserts), "")
 }

@@ -8,6 +8,8 @@ import (
 	"testing"
 
 	"github.com/go-chi/chi/v5"
+
+	"rimwise/server/internal/testutil/assert"
 )
 
 var publicRoutes = []string{"/sign-in", "/forgot-password", "/reset-password", "/invitation", "/static/{digest}/*"}
@@ -18,7 +20,7 @@ func TestEveryOtherRouteRefusesAnAnonymousRequest(t *testing.T) {
 	parameterPattern := regexp.MustCompile(`\{[^}]*\}|\*`)
 	var checkedRoutes []string
 
-	requireNoError(t, chi.Walk(server.Handler(), func(method, route string, _ http.Handler, _ ...func(http.Handler) http.Handler) error {
+	assert.NoError(t, chi.Walk(server.Handler(), func(method, route string, _ http.Handler, _ ...func(http.Handler) http.Handler) error {
 		if slices.Contains(publicRoutes, route) {
 			return nil
 		}
@@ -31,14 +33,14 @@ func TestEveryOtherRouteRefusesAnAnonymousRequest(t *testing.T) {
 		return err
 	}))
 
-	assertEqual(t, slices.Contains(checkedRoutes, "/editors/{id}/deactivate"), true)
+	assert.Equal(t, slices.Contains(checkedRoutes, "/editors/{id}/deactivate"), true)
 }
 
 func TestFormSubmittedAfterTheSessionEndedIsNotRedirectedAway(t *testing.T) {
 	page := startServer(t).newClient().post("/editors", url.Values{"email": {"new@example.com"}})
 
-	assertEqual(t, page.Path, "/editors")
-	assertEqual(t, page.getText("h1"), "You’ve been signed out")
+	assert.Equal(t, page.Path, "/editors")
+	assert.Equal(t, page.getText("h1"), "You’ve been signed out")
 }
 
 func TestSignOutInvalidatesACopyOfTheCookie(t *testing.T) {
@@ -49,7 +51,7 @@ func TestSignOutInvalidatesACopyOfTheCookie(t *testing.T) {
 
 	client.post("/sign-out", nil)
 
-	assertEqual(t, server.newClient().send(copyRequest).Path, "/sign-in")
+	assert.Equal(t, server.newClient().send(copyRequest).Path, "/sign-in")
 }
 
 func TestGetDoesNotSignOut(t *testing.T) {
@@ -57,5 +59,5 @@ func TestGetDoesNotSignOut(t *testing.T) {
 
 	client.get("/sign-out")
 
-	assertEqual(t, client.get("/editors").Path, "/editors")
+	assert.Equal(t, client.get("/editors").Path, "/editors")
 }

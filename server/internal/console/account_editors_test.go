@@ -6,6 +6,8 @@ import (
 	"net/url"
 	"strings"
 	"testing"
+
+	"rimwise/server/internal/testutil/assert"
 )
 
 const testColleagueEmail = "colleague@example.com"
@@ -28,19 +30,19 @@ func (p *testPage) getColleagueStatus() string {
 
 func TestInvitedColleagueBecomesActiveByChoosingAPassword(t *testing.T) {
 	server := startServer(t)
-	assertEqual(t, server.signIn().inviteColleague().getColleagueStatus(), "Invited")
+	assert.Equal(t, server.signIn().inviteColleague().getColleagueStatus(), "Invited")
 	colleague := server.newClient()
 
 	colleague.postNewPassword("/invitation", server.outbox.GetLatestToken(t))
 
-	assertEqual(t, colleague.get("/editors").getColleagueStatus(), "Active")
+	assert.Equal(t, colleague.get("/editors").getColleagueStatus(), "Active")
 }
 
 func TestInvalidInvitationKeepsTheTypedEmail(t *testing.T) {
 	page := startServer(t).signIn().post("/editors", url.Values{"email": {"colleague@example"}})
 
-	assertContains(t, page.getFieldError("email"), "Enter an email address")
-	assertEqual(t, page.Find("#email").AttrOr("value", ""), "colleague@example")
+	assert.Contains(t, page.getFieldError("email"), "Enter an email address")
+	assert.Equal(t, page.Find("#email").AttrOr("value", ""), "colleague@example")
 }
 
 func TestFailedDeliveryIsShownUntilAResendSucceeds(t *testing.T) {
@@ -48,14 +50,14 @@ func TestFailedDeliveryIsShownUntilAResendSucceeds(t *testing.T) {
 	client := server.signIn()
 	server.outbox.MailError = errors.New("connection refused")
 	page := client.inviteColleague()
-	assertEqual(t, page.getColleagueStatus(), "Invitation not delivered")
-	assertContains(t, page.getText(".notice-warning"), "An email couldn’t be delivered")
+	assert.Equal(t, page.getColleagueStatus(), "Invitation not delivered")
+	assert.Contains(t, page.getText(".notice-warning"), "An email couldn’t be delivered")
 	server.outbox.MailError = nil
 
 	page = client.pressEditorButton("Resend")
 
-	assertEqual(t, page.getColleagueStatus(), "Invited")
-	assertEqual(t, page.getText(".notice-warning"), "")
+	assert.Equal(t, page.getColleagueStatus(), "Invited")
+	assert.Equal(t, page.getText(".notice-warning"), "")
 }
 
 func TestQueueOutageIsExplainedAndKeepsTheInvitation(t *testing.T) {
@@ -64,23 +66,23 @@ func TestQueueOutageIsExplainedAndKeepsTheInvitation(t *testing.T) {
 
 	page := server.signIn().inviteColleague()
 
-	assertEqual(t, page.Status, http.StatusServiceUnavailable)
-	assertContains(t, page.getText("[role=alert]"), "email can’t be sent right now")
-	assertEqual(t, page.getColleagueStatus(), "Invitation not delivered")
+	assert.Equal(t, page.Status, http.StatusServiceUnavailable)
+	assert.Contains(t, page.getText("[role=alert]"), "email can’t be sent right now")
+	assert.Equal(t, page.getColleagueStatus(), "Invitation not delivered")
 }
 
 func TestDeactivatedColleagueIsSignedOutAndCanBeReactivated(t *testing.T) {
 	server := startServer(t)
 	client, colleague := server.signIn(), server.signInAs(testColleagueEmail)
 
-	assertEqual(t, client.pressEditorButton("Deactivate").getColleagueStatus(), "Deactivated")
-	assertEqual(t, colleague.get("/editors").Path, "/sign-in")
-	assertEqual(t, client.pressEditorButton("Reactivate").getColleagueStatus(), "Active")
+	assert.Equal(t, client.pressEditorButton("Deactivate").getColleagueStatus(), "Deactivated")
+	assert.Equal(t, colleague.get("/editors").Path, "/sign-in")
+	assert.Equal(t, client.pressEditorButton("Reactivate").getColleagueStatus(), "Active")
 }
 
 func TestDeactivatingTheLastActiveEditorIsRefused(t *testing.T) {
 	page := startServer(t).signIn().post("/editors/1/deactivate", nil)
 
-	assertEqual(t, page.Status, http.StatusConflict)
-	assertContains(t, page.getText("[role=alert]"), "last active editor")
+	assert.Equal(t, page.Status, http.StatusConflict)
+	assert.Contains(t, page.getText("[role=alert]"), "last active editor")
 }

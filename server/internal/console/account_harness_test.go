@@ -5,6 +5,7 @@ import (
 	"net/url"
 
 	"rimwise/server/internal/account/accounttest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const testEditorEmail = "editor@example.com"
@@ -20,10 +21,10 @@ func (s *testServer) signInAs(email string) *testClient {
 	s.t.Helper()
 	accounttest.CreateEditor(s.t, s.db, email)
 	sessionToken, err := s.Accounts.SignIn(s.t.Context(), email, accounttest.Password)
-	requireNoError(s.t, err)
+	assert.NoError(s.t, err)
 	client := s.newClient()
 	consoleURL, err := url.Parse(s.baseURL)
-	requireNoError(s.t, err)
+	assert.NoError(s.t, err)
 	client.httpClient.Jar.SetCookies(consoleURL, []*http.Cookie{{Name: sessionCookieName, Value: sessionToken, Path: BasePath}})
 	return client
 }

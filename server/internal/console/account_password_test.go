@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/account/accounttest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const testNewPassword = "a different long password"
@@ -30,8 +31,8 @@ func TestForgotPasswordAnswersTheSameForAnUnknownEmail(t *testing.T) {
 	expected := server.newClient().post("/forgot-password", url.Values{"email": {testEditorEmail}})
 	actual := server.newClient().post("/forgot-password", url.Values{"email": {"unknown@example.com"}})
 
-	assertEqual(t, string(actual.Body), string(expected.Body))
-	assertContains(t, actual.getText("[role=status]"), "If that email belongs to an editor")
+	assert.Equal(t, string(actual.Body), string(expected.Body))
+	assert.Contains(t, actual.getText("[role=status]"), "If that email belongs to an editor")
 }
 
 func TestOpeningAPastedLinkShowsTheFormWithoutUsingTheToken(t *testing.T) {
@@ -42,8 +43,8 @@ func TestOpeningAPastedLinkShowsTheFormWithoutUsingTheToken(t *testing.T) {
 	page := client.post("/reset-password", url.Values{"link": {link}})
 	client.postNewPassword("/reset-password", page.Find("[name=link]").AttrOr("value", ""))
 
-	assertEqual(t, page.Find("#email").AttrOr("value", ""), testEditorEmail)
-	assertEqual(t, client.get("/editors").Path, "/editors")
+	assert.Equal(t, page.Find("#email").AttrOr("value", ""), testEditorEmail)
+	assert.Equal(t, client.get("/editors").Path, "/editors")
 }
 
 func TestUsedResetLinkOffersANewOne(t *testing.T) {
@@ -53,8 +54,8 @@ func TestUsedResetLinkOffersANewOne(t *testing.T) {
 
 	page := server.newClient().post("/reset-password", url.Values{"link": {token}})
 
-	assertEqual(t, page.Status, http.StatusGone)
-	assertEqual(t, page.getText("a.button"), "Get a new link")
+	assert.Equal(t, page.Status, http.StatusGone)
+	assert.Equal(t, page.getText("a.button"), "Get a new link")
 }
 
 func TestResetNeedsMatchingPasswords(t *testing.T) {
@@ -63,7 +64,7 @@ func TestResetNeedsMatchingPasswords(t *testing.T) {
 
 	page := server.newClient().post("/reset-password", values)
 
-	assertEqual(t, page.getFieldError("confirmPassword"), "The two passwords don’t match.")
+	assert.Equal(t, page.getFieldError("confirmPassword"), "The two passwords don’t match.")
 }
 
 func TestChangePasswordKeepsThisBrowserSignedIn(t *testing.T) {
@@ -73,8 +74,8 @@ func TestChangePasswordKeepsThisBrowserSignedIn(t *testing.T) {
 		"currentPassword": {accounttest.Password}, "newPassword": {testNewPassword}, "confirmPassword": {testNewPassword},
 	})
 
-	assertEqual(t, page.Path, "/password")
-	assertContains(t, page.getText("[role=status]"), "Your password is changed")
+	assert.Equal(t, page.Path, "/password")
+	assert.Contains(t, page.getText("[role=status]"), "Your password is changed")
 }
 
 func TestChangePasswordShowsEachErrorBesideItsField(t *testing.T) {
@@ -90,6 +91,6 @@ func TestChangePasswordShowsEachErrorBesideItsField(t *testing.T) {
 			"currentPassword": {testCase.current}, "newPassword": {testCase.replacement}, "confirmPassword": {testCase.confirmation},
 		})
 
-		assertContains(t, page.getFieldError(testCase.field), testCase.expected)
+		assert.Contains(t, page.getFieldError(testCase.field), testCase.expected)
 	}
 }

@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/account/accounttest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func (c *testClient) postSignIn(email, password, next string) *testPage {
@@ -22,7 +23,7 @@ func TestSignInReturnsToTheRequestedPage(t *testing.T) {
 
 	page := client.postSignIn(testEditorEmail, accounttest.Password, next)
 
-	assertEqual(t, page.Path, "/editors")
+	assert.Equal(t, page.Path, "/editors")
 }
 
 func TestReturnPathStaysInsideTheConsole(t *testing.T) {
@@ -35,7 +36,7 @@ func TestReturnPathStaysInsideTheConsole(t *testing.T) {
 		`/console/\example.org`:     "/%5Cexample.org",
 		"%":                         "",
 	} {
-		assertEqual(t, resolveReturnPath(next), expected)
+		assert.Equal(t, resolveReturnPath(next), expected)
 	}
 }
 
@@ -45,7 +46,7 @@ func TestSessionCookieIsHttpOnlySameSiteAndSecureOnHTTPS(t *testing.T) {
 
 	page := server.newClient().disableRedirects().postSignIn(testEditorEmail, accounttest.Password, "")
 
-	assertContains(t, page.Header.Get("Set-Cookie"), "; Path=/console; Max-Age=604800; HttpOnly; Secure; SameSite=Lax")
+	assert.Contains(t, page.Header.Get("Set-Cookie"), "; Path=/console; Max-Age=604800; HttpOnly; Secure; SameSite=Lax")
 }
 
 func TestWrongPasswordAndUnknownEmailLookTheSame(t *testing.T) {
@@ -56,9 +57,9 @@ func TestWrongPasswordAndUnknownEmailLookTheSame(t *testing.T) {
 
 	actual := client.postSignIn(testEditorEmail, "wrong", "")
 
-	assertEqual(t, actual.Status, expected.Status)
-	assertEqual(t, string(actual.Body), string(expected.Body))
-	assertContains(t, actual.getText("[role=alert]"), "don’t match")
+	assert.Equal(t, actual.Status, expected.Status)
+	assert.Equal(t, string(actual.Body), string(expected.Body))
+	assert.Contains(t, actual.getText("[role=alert]"), "don’t match")
 }
 
 func TestSignInIsLimitedPerClientAcrossEmails(t *testing.T) {
@@ -72,6 +73,6 @@ func TestSignInIsLimitedPerClientAcrossEmails(t *testing.T) {
 		}
 	}
 
-	assertEqual(t, page.Status, http.StatusTooManyRequests)
-	assertEqual(t, page.getText("h1"), "Too many attempts")
+	assert.Equal(t, page.Status, http.StatusTooManyRequests)
+	assert.Equal(t, page.getText("h1"), "Too many attempts")
 }

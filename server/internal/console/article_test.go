@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestNewPolicyIsPublishedAsHTML(t *testing.T) {
@@ -17,15 +18,15 @@ func TestNewPolicyIsPublishedAsHTML(t *testing.T) {
 
 	query := catalog.ArticleQuery{PageQuery: catalog.PageQuery{Search: "Warranty", Limit: 1}, Kind: catalog.ArticleKindPolicy}
 	policies, err := server.Catalog.ListArticles(t.Context(), query)
-	requireNoError(t, err)
-	assertEqual(t, policies.Items[0].BodyRich, `<p>One <strong>year</strong>.</p><iframe src="https://video.example.com/1"></iframe>`)
-	assertEqual(t, policies.Items[0].Tags, []string{"legal", "terms"})
+	assert.NoError(t, err)
+	assert.Equal(t, policies.Items[0].BodyRich, `<p>One <strong>year</strong>.</p><iframe src="https://video.example.com/1"></iframe>`)
+	assert.Equal(t, policies.Items[0].Tags, []string{"legal", "terms"})
 }
 
 func TestPolicyDoesNotOpenInTheArticleForm(t *testing.T) {
 	_, client := startSeededServer(t)
 
-	assertEqual(t, client.get("/articles/edit?id=returns-policy").Status, http.StatusNotFound)
+	assert.Equal(t, client.get("/articles/edit?id=returns-policy").Status, http.StatusNotFound)
 }
 
 func TestPreviewRendersMarkdown(t *testing.T) {
@@ -33,7 +34,7 @@ func TestPreviewRendersMarkdown(t *testing.T) {
 
 	page := client.post("/articles/preview", url.Values{"title": {"Tape"}, "bodyMarkdown": {"## Clean\n\n- Degrease"}})
 
-	assertEqual(t, page.listTexts(".article-title, h2, li"), []string{"Tape", "Clean", "Degrease"})
+	assert.Equal(t, page.listTexts(".article-title, h2, li"), []string{"Tape", "Clean", "Degrease"})
 }
 
 func TestPreviewContainsNoActiveContent(t *testing.T) {
@@ -45,8 +46,8 @@ func TestPreviewContainsNoActiveContent(t *testing.T) {
 		"videoUrl":     {"javascript:alert(1)"},
 	})
 
-	assertEqual(t, page.Find("img").Length(), 1)
-	assertEqual(t, page.Find("script, [onerror], [href^=javascript]").Length(), 0)
+	assert.Equal(t, page.Find("img").Length(), 1)
+	assert.Equal(t, page.Find("script, [onerror], [href^=javascript]").Length(), 0)
 }
 
 func TestArticlePickerFindsPoliciesToo(t *testing.T) {
@@ -54,5 +55,5 @@ func TestArticlePickerFindsPoliciesToo(t *testing.T) {
 
 	page := client.get("/articles/options?q=returns")
 
-	assertEqual(t, page.Find("input[name=articleIds]").AttrOr("value", ""), "returns-policy")
+	assert.Equal(t, page.Find("input[name=articleIds]").AttrOr("value", ""), "returns-policy")
 }

@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestCrossSitePostIsRefused(t *testing.T) {
@@ -13,8 +15,8 @@ func TestCrossSitePostIsRefused(t *testing.T) {
 
 	page := client.send(request)
 
-	assertEqual(t, page.Status, http.StatusForbidden)
-	assertEqual(t, page.getText("h1"), "That request came from another site")
+	assert.Equal(t, page.Status, http.StatusForbidden)
+	assert.Equal(t, page.getText("h1"), "That request came from another site")
 }
 
 func TestUnknownPathOrRecordShowsTheNotFoundPage(t *testing.T) {
@@ -23,8 +25,8 @@ func TestUnknownPathOrRecordShowsTheNotFoundPage(t *testing.T) {
 	for _, path := range []string{"/unknown", "/products/edit?id=unknown", "/contacts/delete?id=%FF", "/fitment/new?from=unknown"} {
 		page := client.get(path)
 
-		assertEqual(t, page.Status, http.StatusNotFound)
-		assertEqual(t, page.getText("main h1"), "We can’t find that page")
+		assert.Equal(t, page.Status, http.StatusNotFound)
+		assert.Equal(t, page.getText("main h1"), "We can’t find that page")
 	}
 }
 
@@ -34,7 +36,7 @@ func TestDatabaseErrorShowsTheErrorPageWithoutItsCause(t *testing.T) {
 
 	page := server.signIn().get("/contacts")
 
-	assertEqual(t, page.Status, http.StatusInternalServerError)
-	assertEqual(t, page.getText("main h1"), "Something went wrong on our side")
-	assertEqual(t, strings.Contains(page.getText("main"), "contacts"), false)
+	assert.Equal(t, page.Status, http.StatusInternalServerError)
+	assert.Equal(t, page.getText("main h1"), "Something went wrong on our side")
+	assert.Equal(t, strings.Contains(page.getText("main"), "contacts"), false)
 }

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestNewRuleIsStored(t *testing.T) {
@@ -17,8 +18,8 @@ func TestNewRuleIsStored(t *testing.T) {
 	})
 
 	rules, err := server.Catalog.ListVehicleRules(t.Context(), 2020, "Toyota", "Camry")
-	requireNoError(t, err)
-	assertEqual(t, rules[0], catalog.FitmentRule{
+	assert.NoError(t, err)
+	assert.Equal(t, rules[0], catalog.FitmentRule{
 		ID: rules[0].ID, Version: rules[0].Version,
 		Make: "Toyota", Model: "Camry", Trim: "SE", YearFrom: 2018, YearTo: 2024, RimType: catalog.RimAny,
 		ClipStyleCode: "MC", TapeRecommended: true, Note: "Thin flange.", ProductIDs: []string{"zinc-weight"},
@@ -30,7 +31,7 @@ func TestReversedYearsAreReportedBesideTheLastYear(t *testing.T) {
 
 	page := client.submitForm(client.get(accordRuleFormPath), url.Values{"yearTo": {"2010"}})
 
-	assertContains(t, page.getFieldError("yearTo"), "before the first year")
+	assert.Contains(t, page.getFieldError("yearTo"), "before the first year")
 }
 
 func TestRuleFormWarnsWhenTheRuleYieldsNoProducts(t *testing.T) {
@@ -38,7 +39,7 @@ func TestRuleFormWarnsWhenTheRuleYieldsNoProducts(t *testing.T) {
 
 	page := client.get("/fitment/edit?id=f150-rule")
 
-	assertEqual(t, page.getText("aside .notice strong"), "No products to order")
+	assert.Equal(t, page.getText("aside .notice strong"), "No products to order")
 }
 
 func TestRuleFormHoldsOnlyTheSelectedProducts(t *testing.T) {
@@ -47,7 +48,7 @@ func TestRuleFormHoldsOnlyTheSelectedProducts(t *testing.T) {
 
 	page := client.get(accordRuleFormPath)
 
-	assertEqual(t, page.listTexts(".picker li"), []string{"FS-HAMMER · Weight hammer"})
+	assert.Equal(t, page.listTexts(".picker li"), []string{"FS-HAMMER · Weight hammer"})
 }
 
 func TestProductPickerLimitsItsResults(t *testing.T) {
@@ -62,6 +63,6 @@ func TestProductPickerLimitsItsResults(t *testing.T) {
 
 	page := client.get("/products/options?q=bulk")
 
-	assertEqual(t, page.Find("input[name=productIds]:not([checked])").Length(), pickerResultLimit)
-	assertContains(t, page.getText("p"), "3 more matches")
+	assert.Equal(t, page.Find("input[name=productIds]:not([checked])").Length(), pickerResultLimit)
+	assert.Contains(t, page.getText("p"), "3 more matches")
 }

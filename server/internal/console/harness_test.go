@@ -13,7 +13,6 @@ import (
 
 	"github.com/PuerkitoBio/goquery"
 	"github.com/go-chi/chi/v5"
-	"github.com/google/go-cmp/cmp"
 	"github.com/jmoiron/sqlx"
 
 	"rimwise/server/internal/account/accounttest"
@@ -21,6 +20,7 @@ import (
 	"rimwise/server/internal/importer"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 // testServer is a console on a loopback port.
@@ -71,7 +71,7 @@ func startServer(t *testing.T, configure ...func(*Dependencies)) *testServer {
 		apply(&dependencies)
 	}
 	console, err := New(dependencies)
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	router.Mount(BasePath, console.Handler())
 	server.Start()
 	t.Cleanup(server.Close)
@@ -81,7 +81,7 @@ func startServer(t *testing.T, configure ...func(*Dependencies)) *testServer {
 // newClient returns an anonymous client.
 func (s *testServer) newClient() *testClient {
 	jar, err := cookiejar.New(nil)
-	requireNoError(s.t, err)
+	assert.NoError(s.t, err)
 	return &testClient{t: s.t, baseURL: s.baseURL, httpClient: &http.Client{Jar: jar}}
 }
 
@@ -104,14 +104,14 @@ func (c *testClient) postFile(path string, values url.Values, fieldName, fileNam
 	writer := multipart.NewWriter(&body)
 	for name, fieldValues := range values {
 		for _, value := range fieldValues {
-			requireNoError(c.t, writer.WriteField(name, value))
+			assert.NoError(c.t, writer.WriteField(name, value))
 		}
 	}
 	part, err := writer.CreateFormFile(fieldName, fileName)
-	requireNoError(c.t, err)
+	assert.NoError(c.t, err)
 	_, err = part.Write(content)
-	requireNoError(c.t, err)
-	requireNoError(c.t, writer.Close())
+	assert.NoError(c.t, err)
+	assert.NoError(c.t, writer.Close())
 	request := c.newRequest(http.MethodPost, path, body.Bytes())
 	request.Header.Set("Content-Type", writer.FormDataContentType())
 	return c.send(request)
@@ -120,20 +120,20 @@ func (c *testClient) postFile(path string, values url.Values, fieldName, fileNam
 func (c *testClient) newRequest(method, path string, body []byte) *http.Request {
 	c.t.Helper()
 	request, err := http.NewRequestWithContext(c.t.Context(), method, c.baseURL+path, bytes.NewReader(body))
-	requireNoError(c.t, err)
+	assert.NoError(c.t, err)
 	return request
 }
 
 func (c *testClient) send(request *http.Request) *testPage {
 	c.t.Helper()
 	response, err := c.httpClient.Do(request)
-	requireNoError(c.t, err)
+	assert.NoError(c.t, err)
 	defer func() { _ = response.Body.Close() }()
 	var body bytes.Buffer
 	_, err = body.ReadFrom(response.Body)
-	requireNoError(c.t, err)
+	assert.NoError(c.t, err)
 	document, err := goquery.NewDocumentFromReader(bytes.NewReader(body.Bytes()))
-	requireNoError(c.t, err)
+	assert.NoError(c.t, err)
 	return &testPage{
 		Document: document,
 		Status:   response.StatusCode,
@@ -158,25 +158,4 @@ func (p *testPage) listTexts(selector string) []string {
 // getFieldError returns the inline error of the named field.
 func (p *testPage) getFieldError(name string) string {
 	return p.getText("#" + name + "-error")
-}
-
-func requireNoError(t *testing.T, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatalf("unexpected error: %v", err)
-	}
-}
-
-func assertEqual[T any](t *testing.T, actual, expected T) {
-	t.Helper()
-	if diff := cmp.Diff(expected, actual); diff != "" {
-		t.Errorf("mismatch (-expected +actual):\n%s", diff)
-	}
-}
-
-func assertContains(t *testing.T, actual, expectedSubstring string) {
-	t.Helper()
-	if !strings.Contains(actual, expectedSubstring) {
-		t.Errorf("actual %q does not contain expected %q", actual, expectedSubstring)
-	}
 }

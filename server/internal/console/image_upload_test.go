@@ -11,6 +11,7 @@ import (
 
 	"rimwise/server/internal/images"
 	"rimwise/server/internal/images/imagestest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func (c *testClient) uploadImage(content []byte) *testPage {
@@ -21,7 +22,7 @@ func (c *testClient) uploadImage(content []byte) *testPage {
 func encodeTestPNG(t *testing.T) []byte {
 	t.Helper()
 	var content bytes.Buffer
-	requireNoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 4, 4))))
+	assert.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 4, 4))))
 	return content.Bytes()
 }
 
@@ -31,15 +32,15 @@ func TestUploadedImageBecomesTheProductsPicture(t *testing.T) {
 	upload := client.uploadImage(encodeTestPNG(t))
 	page := client.saveForm(zincWeightFormPath, url.Values{"imageUrl": {string(upload.Body)}})
 
-	assertEqual(t, upload.Status, http.StatusCreated)
-	assertEqual(t, page.Find(".image-frame img").AttrOr("src", ""), string(upload.Body))
+	assert.Equal(t, upload.Status, http.StatusCreated)
+	assert.Equal(t, page.Find(".image-frame img").AttrOr("src", ""), string(upload.Body))
 }
 
 func TestUploadOfAnotherFileTypeNamesTheAcceptedTypes(t *testing.T) {
 	page := startServer(t).signIn().uploadImage([]byte("%PDF-1.7"))
 
-	assertEqual(t, page.Status, http.StatusUnprocessableEntity)
-	assertContains(t, string(page.Body), "JPEG, PNG or WebP")
+	assert.Equal(t, page.Status, http.StatusUnprocessableEntity)
+	assert.Contains(t, string(page.Body), "JPEG, PNG or WebP")
 }
 
 func TestUploadDuringAStorageOutageTellsTheEditor(t *testing.T) {
@@ -49,6 +50,6 @@ func TestUploadDuringAStorageOutageTellsTheEditor(t *testing.T) {
 
 	page := server.signIn().uploadImage(encodeTestPNG(t))
 
-	assertEqual(t, page.Status, http.StatusServiceUnavailable)
-	assertContains(t, string(page.Body), "can’t be reached")
+	assert.Equal(t, page.Status, http.StatusServiceUnavailable)
+	assert.Contains(t, string(page.Body), "can’t be reached")
 }

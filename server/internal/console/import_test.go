@@ -13,6 +13,7 @@ import (
 	"rimwise/server/internal/catalog"
 	"rimwise/server/internal/spreadsheet"
 	"rimwise/server/internal/testserver"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const importedProductsCSV = "partNumber,name,line,category,boxQty,clipStyleCode,Price\nNEW-1,<b>New</b> clip,lineA,clip,25,ZZ,1\n"
@@ -43,10 +44,10 @@ func (c *testClient) waitForImportJob(page *testPage) *testPage {
 func TestImportPreviewShowsTotalsRowsAndNewClipStyles(t *testing.T) {
 	page := startServer(t).signIn().uploadProducts(importedProductsCSV)
 
-	assertEqual(t, page.listTexts(".import-tabs a"), []string{"0 Changed", "1 Added", "0 Unchanged"})
-	assertEqual(t, page.listTexts("tbody td"), []string{"2", "NEW-1 · <b>New</b> clip"})
-	assertEqual(t, page.listTexts("#new-clip-styles li"), []string{"ZZ 1 product, first on row 2"})
-	assertEqual(t, page.listTexts("#ignored-columns code"), []string{"Price"})
+	assert.Equal(t, page.listTexts(".import-tabs a"), []string{"0 Changed", "1 Added", "0 Unchanged"})
+	assert.Equal(t, page.listTexts("tbody td"), []string{"2", "NEW-1 · <b>New</b> clip"})
+	assert.Equal(t, page.listTexts("#new-clip-styles li"), []string{"ZZ 1 product, first on row 2"})
+	assert.Equal(t, page.listTexts("#ignored-columns code"), []string{"Price"})
 }
 
 func TestConfirmedImportIsPublishedUnderTheEditorsName(t *testing.T) {
@@ -55,10 +56,10 @@ func TestConfirmedImportIsPublishedUnderTheEditorsName(t *testing.T) {
 
 	page := client.confirmImport(client.uploadProducts(importedProductsCSV))
 
-	assertEqual(t, page.getText("#import-totals"), "1 added, 0 changed, 0 unchanged.")
+	assert.Equal(t, page.getText("#import-totals"), "1 added, 0 changed, 0 unchanged.")
 	revisions, err := server.Catalog.ListRevisions(t.Context(), catalog.PageQuery{Limit: 1})
-	requireNoError(t, err)
-	assertEqual(t, revisions.Items[0].Editor+": "+revisions.Items[0].Summary, "importer@example.com: Imported products from products.csv")
+	assert.NoError(t, err)
+	assert.Equal(t, revisions.Items[0].Editor+": "+revisions.Items[0].Summary, "importer@example.com: Imported products from products.csv")
 }
 
 func TestStaleImportPreviewIsShownAgain(t *testing.T) {
@@ -68,15 +69,15 @@ func TestStaleImportPreviewIsShownAgain(t *testing.T) {
 
 	page := client.confirmImport(stalePreview)
 
-	assertContains(t, page.getText(".notice-warning"), "The catalog changed after your preview")
-	assertEqual(t, page.getText(".import-change"), "boxQty 50 →becomes 25")
+	assert.Contains(t, page.getText(".notice-warning"), "The catalog changed after your preview")
+	assert.Equal(t, page.getText(".import-change"), "boxQty 50 →becomes 25")
 }
 
 func TestImportProblemsAreListedByRowAndColumn(t *testing.T) {
 	page := startServer(t).signIn().uploadProducts(strings.Replace(importedProductsCSV, ",clip,", ",gadget,", 1))
 
-	assertEqual(t, page.listTexts("tbody td"), []string{"2", "category", "“gadget” isn’t clip, adhesive, tool or other."})
-	assertEqual(t, page.Find("form.action-bar").Length(), 0)
+	assert.Equal(t, page.listTexts("tbody td"), []string{"2", "category", "“gadget” isn’t clip, adhesive, tool or other."})
+	assert.Equal(t, page.Find("form.action-bar").Length(), 0)
 }
 
 func TestImportProblemsOnSeveralPagesAreCountedByColumn(t *testing.T) {
@@ -88,7 +89,7 @@ func TestImportProblemsOnSeveralPagesAreCountedByColumn(t *testing.T) {
 
 	page := startServer(t).signIn().uploadProducts(strings.Join(lines, "\n"))
 
-	assertEqual(t, page.listTexts("#problems-by-column tbody tr"),
+	assert.Equal(t, page.listTexts("#problems-by-column tbody tr"),
 		[]string{"25 name Row 2: Enter the name.", "1 boxQty Row 27: Enter a whole number."})
 }
 
@@ -99,13 +100,13 @@ func TestFileWithProblemsCanBeCheckedAgainAfterACatalogEdit(t *testing.T) {
 
 	page := client.waitForImportJob(client.submitForm(problemsPage, nil))
 
-	assertEqual(t, page.getText("h1"), "Review the import")
+	assert.Equal(t, page.getText("h1"), "Review the import")
 }
 
 func TestImportPreviewWarnsOfClipsThatNoRuleCanFind(t *testing.T) {
 	page := startServer(t).signIn().uploadProducts(importedProductsCSV)
 
-	assertEqual(t, page.getText("#unmatchable-clips strong"), "1 clip-on weight has no clip style or no rim type")
+	assert.Equal(t, page.getText("#unmatchable-clips strong"), "1 clip-on weight has no clip style or no rim type")
 }
 
 func TestRunningImportShowsItsProgress(t *testing.T) {
@@ -116,8 +117,8 @@ func TestRunningImportShowsItsProgress(t *testing.T) {
 
 	page := client.get(path)
 
-	assertEqual(t, page.Find("progress").AttrOr("value", ""), "40")
-	assertEqual(t, page.Find("meta[http-equiv=refresh]").Length(), 1)
+	assert.Equal(t, page.Find("progress").AttrOr("value", ""), "40")
+	assert.Equal(t, page.Find("meta[http-equiv=refresh]").Length(), 1)
 }
 
 func TestInterruptedImportCanBeCheckedAgain(t *testing.T) {
@@ -129,27 +130,27 @@ func TestInterruptedImportCanBeCheckedAgain(t *testing.T) {
 
 	page := client.waitForImportJob(client.post(strings.TrimPrefix(action, BasePath), nil))
 
-	assertEqual(t, page.getText("h1"), "Review the import")
+	assert.Equal(t, page.getText("h1"), "Review the import")
 }
 
 func TestImportUploadOverTheLimitIsRefused(t *testing.T) {
 	page := startServer(t).signIn().uploadProducts(strings.Repeat("a", spreadsheet.MaxFileBytes+1))
 
-	assertContains(t, page.getFieldError("file"), "larger than 20 MB")
+	assert.Contains(t, page.getFieldError("file"), "larger than 20 MB")
 }
 
 func TestImportUploadWithoutAFileKeepsTheChoices(t *testing.T) {
 	page := startServer(t).signIn().postFile("/import", url.Values{"kind": {"fitment"}}, "file", "", nil)
 
-	assertEqual(t, page.getFieldError("file"), "Choose an Excel or CSV file.")
-	assertEqual(t, page.Find("[name=kind][checked]").AttrOr("value", ""), "fitment")
+	assert.Equal(t, page.getFieldError("file"), "Choose an Excel or CSV file.")
+	assert.Equal(t, page.Find("[name=kind][checked]").AttrOr("value", ""), "fitment")
 }
 
 func TestUnknownImportJobSaysThatItExpired(t *testing.T) {
 	page := startServer(t).signIn().get("/import/jobs/unknown")
 
-	assertEqual(t, page.Status, http.StatusNotFound)
-	assertEqual(t, page.getText("h1"), "That upload has expired")
+	assert.Equal(t, page.Status, http.StatusNotFound)
+	assert.Equal(t, page.getText("h1"), "That upload has expired")
 }
 
 func TestDownloadedExportHasNothingToImport(t *testing.T) {
@@ -158,13 +159,13 @@ func TestDownloadedExportHasNothingToImport(t *testing.T) {
 
 	page := client.uploadProducts(string(client.get("/import/exports/products.xlsx").Body))
 
-	assertContains(t, page.getText(".notice-success"), "Nothing to import")
+	assert.Contains(t, page.getText(".notice-success"), "Nothing to import")
 }
 
 func TestImportTemplateDownloadsAsAHeaderRow(t *testing.T) {
 	page := startServer(t).signIn().get("/import/templates/fitment.csv")
 
-	assertEqual(t, page.Header.Get("Content-Disposition"), "attachment; filename=rimwise-fitment-template.csv")
-	assertEqual(t, string(bytes.TrimSpace(page.Body)),
+	assert.Equal(t, page.Header.Get("Content-Disposition"), "attachment; filename=rimwise-fitment-template.csv")
+	assert.Equal(t, string(bytes.TrimSpace(page.Body)),
 		"\ufeffid,make,model,yearFrom,yearTo,trim,rimType,clipStyleCode,tapeRecommended,partNumbers,note")
 }

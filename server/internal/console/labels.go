@@ -1,7 +1,6 @@
 package console
 
 import (
-	"cmp"
 	"context"
 	"math"
 
@@ -54,8 +53,8 @@ func listLabels(options []option, values []string) []string {
 func (c *Console) loadLineOptions(ctx context.Context) ([]option, error) {
 	manufacturer, err := c.Catalog.GetManufacturer(ctx)
 	return []option{
-		{string(catalog.LineA), cmp.Or(manufacturer.LineAName, "First line")},
-		{string(catalog.LineB), cmp.Or(manufacturer.LineBName, "Second line")},
+		{string(catalog.LineA), manufacturer.LineAName},
+		{string(catalog.LineB), manufacturer.LineBName},
 	}, err
 }
 

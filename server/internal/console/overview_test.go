@@ -4,13 +4,15 @@ import (
 	"net/url"
 	"strings"
 	"testing"
+
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestOverviewOfAnEmptyCatalogShowsOnlyTheSetupSteps(t *testing.T) {
 	page := startServer(t).signIn().get("/")
 
-	assertEqual(t, page.Find(".setup-steps li").Length(), 5)
-	assertEqual(t, page.Find(".setup-steps .badge, .stats, .issues").Length(), 0)
+	assert.Equal(t, page.Find(".setup-steps li").Length(), 5)
+	assert.Equal(t, page.Find(".setup-steps .badge, .stats, .issues").Length(), 0)
 }
 
 func TestOverviewMarksACompletedSetupStep(t *testing.T) {
@@ -18,7 +20,7 @@ func TestOverviewMarksACompletedSetupStep(t *testing.T) {
 
 	client.saveForm("/manufacturer", url.Values{"name": {"Example Weights"}})
 
-	assertEqual(t, client.get("/").getText(".setup-steps li:has(.badge) strong"), "Name your company and its two product lines")
+	assert.Equal(t, client.get("/").getText(".setup-steps li:has(.badge) strong"), "Name your company and its two product lines")
 }
 
 func TestSetupStepsStayUntilThereIsAContact(t *testing.T) {
@@ -26,7 +28,7 @@ func TestSetupStepsStayUntilThereIsAContact(t *testing.T) {
 
 	client.submitForm(client.get("/contacts/delete?id=order-desk"), nil)
 
-	assertEqual(t, client.get("/").getText(".setup-steps li:not(:has(.badge)) strong"), "Add a contact for orders")
+	assert.Equal(t, client.get("/").getText(".setup-steps li:not(:has(.badge)) strong"), "Add a contact for orders")
 }
 
 func TestOverviewOfAFilledCatalogShowsItsVersionAndSize(t *testing.T) {
@@ -34,9 +36,9 @@ func TestOverviewOfAFilledCatalogShowsItsVersionAndSize(t *testing.T) {
 
 	page := client.get("/")
 
-	assertEqual(t, page.getText(".version-badge"), "Catalog version 2")
-	assertEqual(t, page.listTexts(".stat strong"), []string{"2", "2", "2", "1"})
-	assertEqual(t, page.Find(".setup-steps").Length(), 0)
+	assert.Equal(t, page.getText(".version-badge"), "Catalog version 2")
+	assert.Equal(t, page.listTexts(".stat strong"), []string{"2", "2", "2", "1"})
+	assert.Equal(t, page.Find(".setup-steps").Length(), 0)
 }
 
 func TestEachOverviewIssueLinksToTheRecordsItCounts(t *testing.T) {
@@ -50,7 +52,7 @@ func TestEachOverviewIssueLinksToTheRecordsItCounts(t *testing.T) {
 		actual = append(actual, link.Find(".badge").Text()+": "+list.getText(".row-link"))
 	}
 
-	assertEqual(t, actual, []string{"None: ", "1: Ford F-150", "1: FS-HAMMER", "2: AZ-MC125 FS-HAMMER"})
+	assert.Equal(t, actual, []string{"None: ", "1: Ford F-150", "1: FS-HAMMER", "2: AZ-MC125 FS-HAMMER"})
 }
 
 func TestOverviewAndHistorySayWhoChangedWhat(t *testing.T) {
@@ -59,7 +61,7 @@ func TestOverviewAndHistorySayWhoChangedWhat(t *testing.T) {
 	client.saveForm(orderDeskFormPath, url.Values{"region": {"West"}})
 
 	for _, actual := range []string{client.get("/").listTexts(".recent-changes li")[0], client.get("/history").listTexts("tbody tr")[0]} {
-		assertContains(t, actual, "contact Order desk")
-		assertContains(t, actual, testEditorEmail)
+		assert.Contains(t, actual, "contact Order desk")
+		assert.Contains(t, actual, testEditorEmail)
 	}
 }

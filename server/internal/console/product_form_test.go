@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestNewProductIsStored(t *testing.T) {
@@ -18,9 +19,9 @@ func TestNewProductIsStored(t *testing.T) {
 	})
 
 	products, err := server.Catalog.FindProductsByPartNumber(t.Context(), []string{"FS-T025"})
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	actual := products[0]
-	assertEqual(t, actual, catalog.Product{
+	assert.Equal(t, actual, catalog.Product{
 		ID: actual.ID, Version: actual.Version, UpdatedAt: actual.UpdatedAt,
 		PartNumber: "FS-T025", Name: "Steel strip", Description: "Twelve segments.", Line: catalog.LineB,
 		Category: catalog.CategoryAdhesive, Material: catalog.MaterialSteel, WeightGrams: new(7.087375),
@@ -35,7 +36,7 @@ func TestProductFormShowsBarcodesAsPrinted(t *testing.T) {
 
 	actual := client.get(zincWeightFormPath).readFormValues().Get("barcodes")
 
-	assertEqual(t, actual, "040000000129\r\n2000000000015\r\nAZ-MC125")
+	assert.Equal(t, actual, "040000000129\r\n2000000000015\r\nAZ-MC125")
 }
 
 func TestBarcodeOfAnotherProductNamesThatProduct(t *testing.T) {
@@ -43,7 +44,7 @@ func TestBarcodeOfAnotherProductNamesThatProduct(t *testing.T) {
 
 	page := client.submitForm(client.get("/products/edit?id=hammer"), url.Values{"barcodes": {"0040000000129"}})
 
-	assertContains(t, page.getFieldError("barcodes"), "AZ-MC125")
+	assert.Contains(t, page.getFieldError("barcodes"), "AZ-MC125")
 }
 
 func TestWeightWithoutAUnitIsRefused(t *testing.T) {
@@ -51,7 +52,7 @@ func TestWeightWithoutAUnitIsRefused(t *testing.T) {
 
 	page := client.submitForm(client.get("/products/edit?id=hammer"), url.Values{"weightGrams": {"5"}})
 
-	assertContains(t, page.getFieldError("nominalUnit"), "unit")
+	assert.Contains(t, page.getFieldError("nominalUnit"), "unit")
 }
 
 func TestDuplicateOfAProductStartsWithoutItsUniqueFields(t *testing.T) {
@@ -59,7 +60,7 @@ func TestDuplicateOfAProductStartsWithoutItsUniqueFields(t *testing.T) {
 
 	values := client.get("/products/new?from=zinc-weight").readFormValues()
 
-	assertEqual(t, []string{values.Get("partNumber"), values.Get("barcodes"), values.Get("name")}, []string{"", "", "Zinc clip-on"})
+	assert.Equal(t, []string{values.Get("partNumber"), values.Get("barcodes"), values.Get("name")}, []string{"", "", "Zinc clip-on"})
 }
 
 func TestUnselectedChoicesAreReportedWithoutStoredValues(t *testing.T) {
@@ -67,5 +68,5 @@ func TestUnselectedChoicesAreReportedWithoutStoredValues(t *testing.T) {
 
 	page := client.submitForm(client.get("/products/new"), nil)
 
-	assertEqual(t, page.listTexts("fieldset .field-error"), []string{"Choose the category.", "Choose the line."})
+	assert.Equal(t, page.listTexts("fieldset .field-error"), []string{"Choose the category.", "Choose the line."})
 }

@@ -65,6 +65,9 @@ func (c *Console) showProductList(w http.ResponseWriter, r *http.Request) {
 // formatWeightLabel pads ounces to two decimals, as they are stamped: "0.50 oz", "0.125 oz", "25 g".
 func formatWeightLabel(product catalog.Product) string {
 	weight := formatStampedWeight(product)
+	if weight == "" {
+		return ""
+	}
 	if product.NominalUnit == catalog.UnitOunce {
 		whole, fraction, _ := strings.Cut(weight, ".")
 		weight = whole + "." + fraction + strings.Repeat("0", max(2-len(fraction), 0))

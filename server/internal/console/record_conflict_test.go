@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"net/url"
 	"testing"
+
+	"rimwise/server/internal/testutil/assert"
 )
 
 const otherEditorEmail = "other@example.com"
@@ -21,8 +23,8 @@ func TestConflictNamesTheOtherEditor(t *testing.T) {
 
 	page := submitAfterOtherEditor(server, client, "/manufacturer", url.Values{"name": {"Theirs"}}, url.Values{"name": {"Mine"}})
 
-	assertEqual(t, page.Status, http.StatusConflict)
-	assertEqual(t, page.getText(".conflict strong"), "other@example.com changed this manufacturer while you were editing")
+	assert.Equal(t, page.Status, http.StatusConflict)
+	assert.Equal(t, page.getText(".conflict strong"), "other@example.com changed this manufacturer while you were editing")
 }
 
 func TestConflictLeavesTheStoredRecordUnchanged(t *testing.T) {
@@ -30,7 +32,7 @@ func TestConflictLeavesTheStoredRecordUnchanged(t *testing.T) {
 
 	submitAfterOtherEditor(server, client, orderDeskFormPath, url.Values{"name": {"Theirs"}}, url.Values{"name": {"Mine"}})
 
-	assertEqual(t, client.get(orderDeskFormPath).getText("h1"), "Theirs")
+	assert.Equal(t, client.get(orderDeskFormPath).getText("h1"), "Theirs")
 }
 
 func TestConflictListsOnlyTheOtherEditorsChangesByLabel(t *testing.T) {
@@ -40,7 +42,7 @@ func TestConflictListsOnlyTheOtherEditorsChangesByLabel(t *testing.T) {
 		url.Values{"name": {"Their name"}, "articleIds": {"returns-policy"}, "active": nil, "line": {"lineB"}},
 		url.Values{"name": {"My name"}, "boxQty": {"50"}})
 
-	assertEqual(t, page.listTexts(".conflict tbody tr"), []string{
+	assert.Equal(t, page.listTexts(".conflict tbody tr"), []string{
 		"Name Their name My name Yours, replacing theirs",
 		"Linked articles Returns Using a rim gauge Theirs",
 		"Available to order No Yes Theirs",
@@ -57,9 +59,9 @@ func TestSavingAfterAConflictKeepsBothEditorsChanges(t *testing.T) {
 	client.submitForm(conflictPage, nil)
 
 	product, err := server.Catalog.GetProduct(t.Context(), "zinc-weight")
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	actual := []any{product.Name, product.BoxQty, product.Description, convertStrings[string](product.RimTypes)}
-	assertEqual(t, actual, []any{"My name", 50, "Their\ntext", []string{"any"}})
+	assert.Equal(t, actual, []any{"My name", 50, "Their\ntext", []string{"any"}})
 }
 
 func TestFormOfADeletedRecordAddsItAgain(t *testing.T) {
@@ -71,6 +73,6 @@ func TestFormOfADeletedRecordAddsItAgain(t *testing.T) {
 	conflictPage := client.submitForm(stalePage, url.Values{"region": {"West"}})
 	client.submitForm(conflictPage, nil)
 
-	assertEqual(t, conflictPage.getText(".conflict strong"), "other@example.com deleted this contact while you were editing")
-	assertEqual(t, client.get("/contacts").listTexts("tbody .cell-detail"), []string{"West"})
+	assert.Equal(t, conflictPage.getText(".conflict strong"), "other@example.com deleted this contact while you were editing")
+	assert.Equal(t, client.get("/contacts").listTexts("tbody .cell-detail"), []string{"West"})
 }

@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"net/url"
 	"testing"
+
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestOpeningTheDeleteConfirmationDeletesNothing(t *testing.T) {
@@ -11,8 +13,8 @@ func TestOpeningTheDeleteConfirmationDeletesNothing(t *testing.T) {
 
 	page := client.get("/contacts/delete?id=order-desk")
 
-	assertEqual(t, page.getText("main h1, main h2"), "Delete this contact? Order desk")
-	assertEqual(t, client.get(orderDeskFormPath).Status, http.StatusOK)
+	assert.Equal(t, page.getText("main h1, main h2"), "Delete this contact? Order desk")
+	assert.Equal(t, client.get(orderDeskFormPath).Status, http.StatusOK)
 }
 
 func TestConfirmedDeletionRemovesTheRecord(t *testing.T) {
@@ -20,8 +22,8 @@ func TestConfirmedDeletionRemovesTheRecord(t *testing.T) {
 
 	page := client.submitForm(client.get("/fitment/delete?id=accord-rule"), nil)
 
-	assertEqual(t, page.getText(".notice-success"), "The fitment rule was deleted.")
-	assertEqual(t, page.listTexts(".row-link"), []string{"Ford F-150"})
+	assert.Equal(t, page.getText(".notice-success"), "The fitment rule was deleted.")
+	assert.Equal(t, page.listTexts(".row-link"), []string{"Ford F-150"})
 }
 
 func TestDeleteConfirmationSaysWhatUsesTheRecord(t *testing.T) {
@@ -35,8 +37,8 @@ func TestDeleteConfirmationSaysWhatUsesTheRecord(t *testing.T) {
 	for path, expected := range expectedByPath {
 		page := client.get(path)
 
-		assertContains(t, page.getText(".referrers li"), expected)
-		assertEqual(t, page.Find("main button").Length(), 0)
+		assert.Contains(t, page.getText(".referrers li"), expected)
+		assert.Equal(t, page.Find("main button").Length(), 0)
 	}
 }
 
@@ -47,8 +49,8 @@ func TestRecordThatCameIntoUseAfterTheConfirmationIsKept(t *testing.T) {
 
 	page := client.submitForm(confirmation, nil)
 
-	assertEqual(t, page.Status, http.StatusConflict)
-	assertEqual(t, page.getText("h1"), "This policy is in use")
+	assert.Equal(t, page.Status, http.StatusConflict)
+	assert.Equal(t, page.getText("h1"), "This policy is in use")
 }
 
 func TestRecordThatChangedAfterTheConfirmationIsKept(t *testing.T) {
@@ -58,6 +60,6 @@ func TestRecordThatChangedAfterTheConfirmationIsKept(t *testing.T) {
 
 	page := client.submitForm(confirmation, nil)
 
-	assertEqual(t, page.Status, http.StatusConflict)
-	assertContains(t, page.getText(".notice-warning"), "it was not deleted")
+	assert.Equal(t, page.Status, http.StatusConflict)
+	assert.Contains(t, page.getText(".notice-warning"), "it was not deleted")
 }

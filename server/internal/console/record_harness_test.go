@@ -10,6 +10,7 @@ import (
 	"github.com/PuerkitoBio/goquery"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const (
@@ -58,7 +59,7 @@ func startSeededServer(t *testing.T, configure ...func(*Dependencies)) (*testSer
 func (s *testServer) upsertRecords(records catalog.Records) {
 	s.t.Helper()
 	_, err := s.Catalog.ApplyBatch(s.t.Context(), catalog.Batch{Editor: "seed", Upserts: records}, catalog.ApplyOptions{})
-	requireNoError(s.t, err)
+	assert.NoError(s.t, err)
 }
 
 // submitForm posts the form in the page's main content, with changes replacing the values that it holds.

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestListsApplySearchAndFilters(t *testing.T) {
@@ -31,7 +32,7 @@ func TestListsApplySearchAndFilters(t *testing.T) {
 		actualByPath[path] = client.get(path).listTexts(".row-link")
 	}
 
-	assertEqual(t, actualByPath, expectedByPath)
+	assert.Equal(t, actualByPath, expectedByPath)
 }
 
 func TestNextPageKeepsTheSearch(t *testing.T) {
@@ -45,16 +46,16 @@ func TestNextPageKeepsTheSearch(t *testing.T) {
 
 	page := client.get(strings.TrimPrefix(nextURL, BasePath))
 
-	assertEqual(t, page.listTexts(".row-link"), []string{"Sales 25"})
-	assertEqual(t, page.getText(".pager p"), "26–26 of 26")
-	assertEqual(t, page.listTexts(".pager a[href]"), []string{"Previous"})
+	assert.Equal(t, page.listTexts(".row-link"), []string{"Sales 25"})
+	assert.Equal(t, page.getText(".pager p"), "26–26 of 26")
+	assert.Equal(t, page.listTexts(".pager a[href]"), []string{"Previous"})
 }
 
 func TestInvalidPageNumberShowsTheFirstPage(t *testing.T) {
 	_, client := startSeededServer(t)
 
 	for _, pageNumber := range []string{"0", "-3", "two", "99999999999999999999"} {
-		assertEqual(t, client.get("/products?page="+pageNumber).getText(".pager p"), "1–2 of 2")
+		assert.Equal(t, client.get("/products?page="+pageNumber).getText(".pager p"), "1–2 of 2")
 	}
 }
 
@@ -63,7 +64,7 @@ func TestSearchWithoutMatchesOffersToShowAll(t *testing.T) {
 
 	page := client.get("/products?q=nonexistent")
 
-	assertEqual(t, page.getText(".empty-state h2, .empty-state a"), "Nothing matches Show all")
+	assert.Equal(t, page.getText(".empty-state h2, .empty-state a"), "Nothing matches Show all")
 }
 
 func TestEmptyListOffersTheNextAction(t *testing.T) {
@@ -78,7 +79,7 @@ func TestEmptyListOffersTheNextAction(t *testing.T) {
 	}
 
 	for path, expected := range expectedByPath {
-		assertEqual(t, client.get(path).getText(".empty-state a"), expected)
+		assert.Equal(t, client.get(path).getText(".empty-state a"), expected)
 	}
 }
 
@@ -87,7 +88,7 @@ func TestProductRowShowsLabelsInsteadOfStoredValues(t *testing.T) {
 
 	page := client.get("/products?q=AZ-MC125")
 
-	assertEqual(t, page.listTexts("tbody td")[1:], []string{"Apex", "Clip-on weight", "MC", "1.25 oz", "25", "Available"})
+	assert.Equal(t, page.listTexts("tbody td")[1:], []string{"Apex", "Clip-on weight", "MC", "1.25 oz", "25", "Available"})
 }
 
 func TestWeightLabelMatchesTheStamp(t *testing.T) {
@@ -97,5 +98,5 @@ func TestWeightLabelMatchesTheStamp(t *testing.T) {
 
 	actual := []string{formatLabel(1, "oz"), formatLabel(0.5, "oz"), formatLabel(0.125, "oz"), formatLabel(25, "g")}
 
-	assertEqual(t, actual, []string{"1.00 oz", "0.50 oz", "0.125 oz", "25 g"})
+	assert.Equal(t, actual, []string{"1.00 oz", "0.50 oz", "0.125 oz", "25 g"})
 }

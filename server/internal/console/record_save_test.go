@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestSavingAnUntouchedFormChangesNothing(t *testing.T) {
@@ -19,7 +20,7 @@ func TestSavingAnUntouchedFormChangesNothing(t *testing.T) {
 	for _, path := range paths {
 		page := client.saveForm(path, nil)
 
-		assertEqual(t, path+": "+page.getText(".notice-success"), path+": There were no changes to save.")
+		assert.Equal(t, path+": "+page.getText(".notice-success"), path+": There were no changes to save.")
 	}
 }
 
@@ -40,7 +41,7 @@ func TestEmptyNewFormMarksItsRequiredFields(t *testing.T) {
 		for _, message := range page.Find(".field-error:not(:empty)").EachIter() {
 			actual = append(actual, strings.TrimSuffix(message.AttrOr("id", ""), "-error"))
 		}
-		assertEqual(t, actual, expected)
+		assert.Equal(t, actual, expected)
 	}
 }
 
@@ -55,8 +56,8 @@ func TestInvalidFormKeepsEverySubmittedValue(t *testing.T) {
 
 	page := client.submitForm(formPage, expected)
 
-	assertEqual(t, page.Status, http.StatusUnprocessableEntity)
-	assertEqual(t, page.readFormValues(), expected)
+	assert.Equal(t, page.Status, http.StatusUnprocessableEntity)
+	assert.Equal(t, page.readFormValues(), expected)
 }
 
 func TestParseErrorPreventsAnOtherwiseValidSave(t *testing.T) {
@@ -65,9 +66,9 @@ func TestParseErrorPreventsAnOtherwiseValidSave(t *testing.T) {
 	page := client.submitForm(client.get(zincWeightFormPath), url.Values{"weightGrams": {"1,25"}, "name": {"Renamed"}})
 
 	product, err := server.Catalog.GetProduct(t.Context(), "zinc-weight")
-	requireNoError(t, err)
-	assertEqual(t, page.getFieldError("weightGrams"), "Enter a number, such as 25 or 1.25.")
-	assertEqual(t, product.Name, "Zinc clip-on")
+	assert.NoError(t, err)
+	assert.Equal(t, page.getFieldError("weightGrams"), "Enter a number, such as 25 or 1.25.")
+	assert.Equal(t, product.Name, "Zinc clip-on")
 }
 
 func TestDatabaseFailureDuringSaveKeepsTheSubmittedValues(t *testing.T) {
@@ -77,8 +78,8 @@ func TestDatabaseFailureDuringSaveKeepsTheSubmittedValues(t *testing.T) {
 
 	page := client.submitForm(formPage, url.Values{"region": {"Northeast"}})
 
-	assertEqual(t, page.Status, http.StatusInternalServerError)
-	assertEqual(t, page.readFormValues().Get("region"), "Northeast")
+	assert.Equal(t, page.Status, http.StatusInternalServerError)
+	assert.Equal(t, page.readFormValues().Get("region"), "Northeast")
 }
 
 func TestUpdateWithoutAVersionIsRefused(t *testing.T) {
@@ -86,7 +87,7 @@ func TestUpdateWithoutAVersionIsRefused(t *testing.T) {
 
 	page := client.submitForm(client.get(orderDeskFormPath), url.Values{"version": {"0"}, "name": {"Overwritten"}})
 
-	assertEqual(t, page.Status, http.StatusBadRequest)
+	assert.Equal(t, page.Status, http.StatusBadRequest)
 }
 
 func TestOversizedFormIsRefused(t *testing.T) {
@@ -94,7 +95,7 @@ func TestOversizedFormIsRefused(t *testing.T) {
 
 	page := client.post("/contacts/new", url.Values{"name": {strings.Repeat("x", maxFormBytes)}})
 
-	assertEqual(t, page.getText("h1"), "That form couldn’t be read")
+	assert.Equal(t, page.getText("h1"), "That form couldn’t be read")
 }
 
 func TestConfirmationIsShownOnce(t *testing.T) {
@@ -103,8 +104,8 @@ func TestConfirmationIsShownOnce(t *testing.T) {
 	savedPage := client.saveForm(orderDeskFormPath, url.Values{"region": {"West"}})
 	reloadedPage := client.get(orderDeskFormPath)
 
-	assertContains(t, savedPage.getText(".notice-success"), "Your changes were saved.")
-	assertEqual(t, reloadedPage.getText(".notice-success"), "")
+	assert.Contains(t, savedPage.getText(".notice-success"), "Your changes were saved.")
+	assert.Equal(t, reloadedPage.getText(".notice-success"), "")
 }
 
 func TestNewContactIsStored(t *testing.T) {
@@ -115,9 +116,9 @@ func TestNewContactIsStored(t *testing.T) {
 	})
 
 	contacts, err := server.Catalog.ListContacts(t.Context(), catalog.PageQuery{Search: "Hotline", Limit: 1})
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	actual := contacts.Items[0]
-	assertEqual(t, []string{actual.Region, actual.Email, actual.Phone}, []string{"Canada", "help@example.com", "800-555-0101"})
+	assert.Equal(t, []string{actual.Region, actual.Email, actual.Phone}, []string{"Canada", "help@example.com", "800-555-0101"})
 }
 
 func TestNewClipStyleCannotOverwriteAnExistingCode(t *testing.T) {
@@ -125,7 +126,7 @@ func TestNewClipStyleCannotOverwriteAnExistingCode(t *testing.T) {
 
 	page := client.submitForm(client.get("/clip-styles/new"), url.Values{"code": {"mc"}, "name": {"Replacement"}})
 
-	assertContains(t, page.getFieldError("code"), "already")
+	assert.Contains(t, page.getFieldError("code"), "already")
 }
 
 func TestRenamedLineAppearsInTheProductList(t *testing.T) {
@@ -133,5 +134,5 @@ func TestRenamedLineAppearsInTheProductList(t *testing.T) {
 
 	client.saveForm("/manufacturer", url.Values{"lineAName": {"Summit"}})
 
-	assertContains(t, client.get("/products?q=AZ-MC125").getText("tbody"), "Summit")
+	assert.Contains(t, client.get("/products?q=AZ-MC125").getText("tbody"), "Summit")
 }

@@ -3,6 +3,7 @@ package console
 import (
 	"context"
 	"net/http"
+	"slices"
 	"strings"
 
 	"rimwise/server/internal/catalog"
@@ -18,6 +19,8 @@ type vehicleCheckPage struct {
 type ruleMatch struct {
 	catalog.FitmentRule
 	Products ruleProducts
+	// HasTrimExceptions means that a rule for one trim covers the same rims.
+	HasTrimExceptions bool
 }
 
 // showVehicleCheck lists the rules that apply to a year, make and model.
@@ -60,7 +63,13 @@ func (c *Console) listRuleMatches(ctx context.Context, year int, makeName, model
 		if err != nil {
 			return nil, err
 		}
-		matches[index] = ruleMatch{FitmentRule: rule, Products: products}
+		matches[index] = ruleMatch{FitmentRule: rule, Products: products, HasTrimExceptions: hasTrimRule(rules, rule.RimType)}
 	}
 	return matches, nil
+}
+
+func hasTrimRule(rules []catalog.FitmentRule, rimType catalog.RimType) bool {
+	return slices.ContainsFunc(rules, func(rule catalog.FitmentRule) bool {
+		return rule.Trim != "" && (rule.RimType == rimType || rule.RimType == catalog.RimAny || rimType == catalog.RimAny)
+	})
 }

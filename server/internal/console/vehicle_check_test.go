@@ -1,14 +1,28 @@
 package console
 
-import "testing"
+import (
+	"net/url"
+	"testing"
+
+	"rimwise/server/internal/testutil/assert"
+)
 
 func TestVehicleCheckListsTheRuleAndItsProducts(t *testing.T) {
 	_, client := startSeededServer(t)
 
 	page := client.get("/fitment/check?year=2020&make=honda&model=ACCORD")
 
-	assertEqual(t, page.listTexts(".rule-code, .rule-match h2"), []string{"MC", "Alloy, all trims"})
-	assertEqual(t, page.listTexts(".rule-products strong"), []string{"AZ-MC125", "FS-HAMMER"})
+	assert.Equal(t, page.listTexts(".rule-code, .rule-match h2"), []string{"MC", "Alloy, all trims"})
+	assert.Equal(t, page.listTexts(".rule-products strong"), []string{"AZ-MC125", "FS-HAMMER"})
+}
+
+func TestVehicleCheckSaysWhenATrimHasItsOwnRule(t *testing.T) {
+	_, client := startSeededServer(t)
+	client.saveForm("/fitment/new?from=accord-rule", url.Values{"trim": {"Sport"}})
+
+	page := client.get("/fitment/check?year=2020&make=Honda&model=Accord")
+
+	assert.Equal(t, page.listTexts(".rule-match h2"), []string{"Alloy, other trims", "Alloy, Sport trim"})
 }
 
 func TestVehicleCheckOutsideARulesYearsFindsNothing(t *testing.T) {
@@ -16,11 +30,11 @@ func TestVehicleCheckOutsideARulesYearsFindsNothing(t *testing.T) {
 
 	page := client.get("/fitment/check?year=2023&make=Honda&model=Accord")
 
-	assertEqual(t, page.getText(".empty-state h2"), "No rule covers this vehicle")
+	assert.Equal(t, page.getText(".empty-state h2"), "No rule covers this vehicle")
 }
 
 func TestIncompleteVehicleCheckMarksItsFields(t *testing.T) {
 	page := startServer(t).signIn().get("/fitment/check?year=18&make=Honda&model=+")
 
-	assertEqual(t, page.listTexts(".field-error"), []string{invalidYearMessage, "Enter the model."})
+	assert.Equal(t, page.listTexts(".field-error"), []string{invalidYearMessage, "Enter the model."})
 }

@@ -15,6 +15,7 @@ import (
 	"testing"
 
 	"rimwise/server/internal/images/imagestest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const privateMetadata = "GPS 51.5007 N 0.1246 W"
@@ -24,14 +25,14 @@ func getRendition(t *testing.T, content []byte) []byte {
 	t.Helper()
 	service, _ := newService()
 	rendition, err := service.GetRendition(t.Context(), uploadImage(t, service, content))
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 	return rendition
 }
 
 func decodeRendition(t *testing.T, content []byte) (picture image.Image, format string) {
 	t.Helper()
 	picture, format, err := image.Decode(bytes.NewReader(getRendition(t, content)))
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 	return picture, format
 }
 
@@ -50,7 +51,7 @@ func createEXIF(orientation byte) []byte {
 
 func createJPEGWithEXIF(t *testing.T, exif []byte) []byte {
 	var content bytes.Buffer
-	requireError(t, jpeg.Encode(&content, createMarkedPicture(), nil), nil)
+	assert.NoError(t, jpeg.Encode(&content, createMarkedPicture(), nil))
 	segmentHeader := binary.BigEndian.AppendUint16([]byte{0xff, 0xe1}, uint16(len(exif)+8))
 	return slices.Concat(content.Bytes()[:2], segmentHeader, []byte("Exif\x00\x00"), exif, content.Bytes()[2:])
 }
@@ -85,8 +86,8 @@ func TestRenditionIsUpright(t *testing.T) {
 				picture, _ := decodeRendition(t, encode(t, createEXIF(orientation)))
 
 				red, _, _, _ := picture.At(testCase.expectedMark.X, testCase.expectedMark.Y).RGBA()
-				assertEqual(t, picture.Bounds().Size(), testCase.expectedSize)
-				assertEqual(t, red > 0xe000, true)
+				assert.Equal(t, picture.Bounds().Size(), testCase.expectedSize)
+				assert.Equal(t, red > 0xe000, true)
 			})
 		}
 	}
@@ -96,21 +97,21 @@ func TestRenditionHasNoMetadata(t *testing.T) {
 	for _, encode := range exifEncoders {
 		rendition := getRendition(t, encode(t, createEXIF(1)))
 
-		assertEqual(t, bytes.Contains(rendition, []byte(privateMetadata)), false)
+		assert.Equal(t, bytes.Contains(rendition, []byte(privateMetadata)), false)
 	}
 }
 
 func TestMalformedMetadataIsIgnored(t *testing.T) {
 	picture, _ := decodeRendition(t, createJPEGWithEXIF(t, []byte("MM\x00\x2a\xff\xff\xff\xff")))
 
-	assertEqual(t, picture.Bounds().Size(), image.Pt(48, 32))
+	assert.Equal(t, picture.Bounds().Size(), image.Pt(48, 32))
 }
 
 func TestLargePictureShrinksToPhoneSize(t *testing.T) {
 	for size, expected := range map[image.Point]image.Point{{2800, 200}: {1400, 100}, {1, 5000}: {1, 1400}} {
 		picture, _ := decodeRendition(t, imagestest.CreatePNG(t, size.X, size.Y))
 
-		assertEqual(t, picture.Bounds().Size(), expected)
+		assert.Equal(t, picture.Bounds().Size(), expected)
 	}
 }
 
@@ -130,7 +131,7 @@ func TestRenditionIsPNGOnlyForTransparencyOrADiagram(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			_, actual := decodeRendition(t, testCase.content)
 
-			assertEqual(t, actual, testCase.expected)
+			assert.Equal(t, actual, testCase.expected)
 		})
 	}
 }
@@ -138,7 +139,7 @@ func TestRenditionIsPNGOnlyForTransparencyOrADiagram(t *testing.T) {
 func readFile(t *testing.T, path string) []byte {
 	t.Helper()
 	content, err := os.ReadFile(path)
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 	return content
 }
 

@@ -12,6 +12,7 @@ import (
 
 	"rimwise/server/internal/images"
 	"rimwise/server/internal/images/imagestest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 var errOutage = errors.New("connection refused")
@@ -24,22 +25,8 @@ func newService() (*images.Service, *imagestest.Backend) {
 func uploadImage(t *testing.T, service *images.Service, content []byte) (key string) {
 	t.Helper()
 	url, err := service.Upload(t.Context(), bytes.NewReader(content))
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 	return path.Base(url)
-}
-
-func requireError(t *testing.T, actual, expected error) {
-	t.Helper()
-	if !errors.Is(actual, expected) {
-		t.Fatalf("actual error %v, expected %v", actual, expected)
-	}
-}
-
-func assertEqual[T comparable](t *testing.T, actual, expected T) {
-	t.Helper()
-	if actual != expected {
-		t.Errorf("actual %v, expected %v", actual, expected)
-	}
 }
 
 // createPNGHeader returns a small PNG whose IHDR chunk declares width and height.
@@ -58,7 +45,7 @@ func padToSize(content []byte, byteCount int) []byte {
 func TestUploadRefusesInvalidContentAndStoresNothing(t *testing.T) {
 	valid := imagestest.CreatePNG(t, 200, 200)
 	var gifContent bytes.Buffer
-	requireError(t, gif.Encode(&gifContent, image.NewGray(image.Rect(0, 0, 4, 4)), nil), nil)
+	assert.NoError(t, gif.Encode(&gifContent, image.NewGray(image.Rect(0, 0, 4, 4)), nil))
 	cases := map[string]struct {
 		content  []byte
 		expected error
@@ -76,8 +63,8 @@ func TestUploadRefusesInvalidContentAndStoresNothing(t *testing.T) {
 
 			_, actual := service.Upload(t.Context(), bytes.NewReader(testCase.content))
 
-			requireError(t, actual, testCase.expected)
-			assertEqual(t, len(backend.Objects), 0)
+			assert.ErrorIs(t, actual, testCase.expected)
+			assert.Equal(t, len(backend.Objects), 0)
 		})
 	}
 }
@@ -87,7 +74,7 @@ func TestUploadAcceptsExactly10MB(t *testing.T) {
 
 	key := uploadImage(t, service, padToSize(imagestest.CreatePNG(t, 1, 1), 10<<20))
 
-	assertEqual(t, len(backend.Objects["originals/"+key]), 10<<20)
+	assert.Equal(t, len(backend.Objects["originals/"+key]), 10<<20)
 }
 
 func TestKeyDependsOnlyOnContent(t *testing.T) {
@@ -95,17 +82,17 @@ func TestKeyDependsOnlyOnContent(t *testing.T) {
 
 	key := uploadImage(t, service, imagestest.CreatePNG(t, 1, 1))
 
-	assertEqual(t, uploadImage(t, service, imagestest.CreatePNG(t, 1, 1)) == key, true)
-	assertEqual(t, uploadImage(t, service, imagestest.CreatePNG(t, 2, 1)) == key, false)
+	assert.Equal(t, uploadImage(t, service, imagestest.CreatePNG(t, 1, 1)) == key, true)
+	assert.Equal(t, uploadImage(t, service, imagestest.CreatePNG(t, 2, 1)) == key, false)
 }
 
 func TestQueuedJobStoresTheRendition(t *testing.T) {
 	service, backend := newService()
 	key := uploadImage(t, service, imagestest.CreatePNG(t, 1, 1))
 
-	requireError(t, service.PrepareRendition(t.Context(), backend.QueuedKeys[0]), nil)
+	assert.NoError(t, service.PrepareRendition(t.Context(), backend.QueuedKeys[0]))
 
-	assertEqual(t, len(backend.Objects["images/"+key]) > 0, true)
+	assert.Equal(t, len(backend.Objects["images/"+key]) > 0, true)
 }
 
 func TestUploadNamesTheServiceThatIsDown(t *testing.T) {
@@ -114,11 +101,11 @@ func TestUploadNamesTheServiceThatIsDown(t *testing.T) {
 
 	backend.QueueError = errOutage
 	_, err := service.Upload(t.Context(), bytes.NewReader(content))
-	requireError(t, err, images.ErrQueueUnavailable)
+	assert.ErrorIs(t, err, images.ErrQueueUnavailable)
 
 	backend.StoreError = errOutage
 	_, err = service.Upload(t.Context(), bytes.NewReader(content))
-	requireError(t, err, images.ErrStoreUnavailable)
+	assert.ErrorIs(t, err, images.ErrStoreUnavailable)
 }
 
 func TestKeyCannotNameAnOriginal(t *testing.T) {
@@ -129,6 +116,6 @@ func TestKeyCannotNameAnOriginal(t *testing.T) {
 	for _, key := range []string{"../originals/abc", "..", "a/b", ""} {
 		_, err := service.GetRendition(t.Context(), key)
 
-		requireError(t, err, images.ErrNotFound)
+		assert.ErrorIs(t, err, images.ErrNotFound)
 	}
 }

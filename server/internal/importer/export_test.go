@@ -7,6 +7,7 @@ import (
 	"rimwise/server/internal/catalog"
 	"rimwise/server/internal/importer"
 	"rimwise/server/internal/spreadsheet"
+	"rimwise/server/internal/testutil/assert"
 )
 
 // addAwkwardRecords adds values that a spreadsheet or the importer's own checks could misread.
@@ -30,17 +31,17 @@ func TestImportingAnExportChangesNothing(t *testing.T) {
 	sample := openSampleCatalog(t)
 	addAwkwardRecords(t, sample)
 	counts, err := sample.CountRecords(t.Context())
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	for subject, expectedCount := range map[importer.Subject]int{importer.Products: counts.Products, importer.Fitment: counts.FitmentRules} {
 		for _, format := range []spreadsheet.Format{spreadsheet.CSV, spreadsheet.XLSX} {
 			t.Run(string(subject)+" as "+string(format), func(t *testing.T) {
 				var exported bytes.Buffer
-				requireNoError(t, importer.Export(t.Context(), sample, subject, format, &exported))
+				assert.NoError(t, importer.Export(t.Context(), sample, subject, format, &exported))
 
 				report := sample.applyLines(t, subject, exported.String())
 
-				assertEqual(t, report.UnchangedCount, expectedCount)
-				assertEqual(t, sample.getVersionNumber(t), 3)
+				assert.Equal(t, report.UnchangedCount, expectedCount)
+				assert.Equal(t, sample.getVersionNumber(t), 3)
 			})
 		}
 	}
@@ -48,9 +49,9 @@ func TestImportingAnExportChangesNothing(t *testing.T) {
 
 func TestFilledTemplateImports(t *testing.T) {
 	var template bytes.Buffer
-	requireNoError(t, importer.WriteTemplate(importer.Products, spreadsheet.CSV, &template))
+	assert.NoError(t, importer.WriteTemplate(importer.Products, spreadsheet.CSV, &template))
 
 	report := openSampleCatalog(t).previewLines(t, importer.Products, template.String()+"NEW-1,New,Apex,tool,,,,1,,,,,,,")
 
-	assertEqual(t, listStatuses(report), []catalog.Status{catalog.StatusAdded})
+	assert.Equal(t, listStatuses(report), []catalog.Status{catalog.StatusAdded})
 }

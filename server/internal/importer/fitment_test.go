@@ -5,6 +5,7 @@ import (
 
 	"rimwise/server/internal/catalog"
 	"rimwise/server/internal/importer"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const (
@@ -15,7 +16,7 @@ const (
 func (sample sampleCatalog) getRule(t *testing.T, id string) catalog.FitmentRule {
 	t.Helper()
 	rule, err := sample.GetFitmentRule(t.Context(), id)
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	return rule
 }
 
@@ -26,8 +27,8 @@ func TestNewRuleStoresEveryColumn(t *testing.T) {
 		"Tesla,Model 3,2018,2024,Alloy,mc,Performance,Yes,az-mc125; FS-ST025,Check the brakes.")
 
 	actual, err := sample.ListVehicleRules(t.Context(), 2020, "Tesla", "Model 3")
-	requireNoError(t, err)
-	assertEqual(t, actual, []catalog.FitmentRule{{
+	assert.NoError(t, err)
+	assert.Equal(t, actual, []catalog.FitmentRule{{
 		ID: actual[0].ID, Version: 3, Make: "Tesla", Model: "Model 3", YearFrom: 2018, YearTo: 2024, Trim: "Performance",
 		RimType: catalog.RimAlloy, ClipStyleCode: "MC", TapeRecommended: true,
 		ProductIDs: []string{"az-mc125", "fs-st025"}, Note: "Check the brakes.",
@@ -41,7 +42,7 @@ func TestRowWithAnIDNarrowsItsRule(t *testing.T) {
 	sample.applyLines(t, importer.Fitment, "id,yearTo", accordRuleID+",2022")
 
 	expected.YearTo, expected.Version = 2022, 3
-	assertEqual(t, sample.getRule(t, accordRuleID), expected)
+	assert.Equal(t, sample.getRule(t, accordRuleID), expected)
 }
 
 func TestRowWithoutAnIDUpdatesTheRuleWithItsKeyInAnySpelling(t *testing.T) {
@@ -51,7 +52,7 @@ func TestRowWithoutAnIDUpdatesTheRuleWithItsKeyInAnySpelling(t *testing.T) {
 	sample.applyLines(t, importer.Fitment, ruleHeader, "FORD,f150,2015,2025,alloy,AW")
 
 	expected.ClipStyleCode, expected.Version = "AW", 3
-	assertEqual(t, sample.getRule(t, expected.ID), expected)
+	assert.Equal(t, sample.getRule(t, expected.ID), expected)
 }
 
 func TestNewRuleCanTakeTheKeyThatAnotherRowVacates(t *testing.T) {
@@ -59,14 +60,14 @@ func TestNewRuleCanTakeTheKeyThatAnotherRowVacates(t *testing.T) {
 		",,Honda,Accord,2018,2025,alloy,MC",
 		accordRuleID+",Sport,Honda,Accord,2018,2025,alloy,FN")
 
-	assertEqual(t, listStatuses(report), []catalog.Status{catalog.StatusAdded, catalog.StatusChanged})
+	assert.Equal(t, listStatuses(report), []catalog.Status{catalog.StatusAdded, catalog.StatusChanged})
 }
 
 func TestConsoleLabelsAndCommonNamesServeAsFitmentHeaders(t *testing.T) {
 	report := openSampleCatalog(t).previewLines(t, importer.Fitment,
 		"Make,Model,Submodel,First year,Last year,Wheel type,Clip style", "Honda,Accord,Sport,2018,2025,Aluminum,MC")
 
-	assertEqual(t, report.Rows[0].Label, "2018–2025 Honda Accord Sport, alloy rims · MC")
+	assert.Equal(t, report.Rows[0].Label, "2018–2025 Honda Accord Sport, alloy rims · MC")
 }
 
 func TestTrimCalledAllMeansNoTrim(t *testing.T) {
@@ -74,7 +75,7 @@ func TestTrimCalledAllMeansNoTrim(t *testing.T) {
 		"All,Honda,Accord,2018,2025,alloy,FN",
 		"n/a,Honda,Accord,2018,2025,steel,P")
 
-	assertEqual(t, listStatuses(report), []catalog.Status{catalog.StatusUnchanged, catalog.StatusUnchanged})
+	assert.Equal(t, listStatuses(report), []catalog.Status{catalog.StatusUnchanged, catalog.StatusUnchanged})
 }
 
 func TestFitmentProblemsNameTheirCause(t *testing.T) {

@@ -6,7 +6,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
 	"github.com/jmoiron/sqlx"
 
 	"rimwise/server/internal/catalog"
@@ -14,6 +13,7 @@ import (
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
 	"rimwise/server/internal/spreadsheet"
+	"rimwise/server/internal/testutil/assert"
 )
 
 // sampleCatalog is a database that holds the sample catalog at version 2.
@@ -25,9 +25,9 @@ type sampleCatalog struct {
 func openSampleCatalog(t *testing.T) sampleCatalog {
 	t.Helper()
 	content, err := os.ReadFile("../../../dev/catalog.json")
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	var records catalog.Records
-	requireNoError(t, json.Unmarshal(content, &records))
+	assert.NoError(t, json.Unmarshal(content, &records))
 	db := mysqltest.OpenDatabase(t)
 	sample := sampleCatalog{mysql.NewCatalogStore(db), db}
 	sample.upsert(t, records)
@@ -37,7 +37,7 @@ func openSampleCatalog(t *testing.T) sampleCatalog {
 func (sample sampleCatalog) upsert(t *testing.T, records catalog.Records) {
 	t.Helper()
 	_, err := sample.ApplyBatch(t.Context(), catalog.Batch{Editor: "test", Upserts: records}, catalog.ApplyOptions{})
-	requireNoError(t, err)
+	assert.NoError(t, err)
 }
 
 func newFile(subject importer.Subject, lines ...string) importer.File {
@@ -50,7 +50,7 @@ func (sample sampleCatalog) importFile(t *testing.T, file importer.File, isDryRu
 	t.Helper()
 	options := importer.Options{Editor: "test", ApplyOptions: catalog.ApplyOptions{DryRun: isDryRun}}
 	report, err := importer.Import(t.Context(), sample, file, options)
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	return report
 }
 
@@ -81,7 +81,7 @@ func (sample sampleCatalog) getProduct(t *testing.T, partNumber string) catalog.
 func (sample sampleCatalog) getVersionNumber(t *testing.T) int64 {
 	t.Helper()
 	version, err := sample.GetVersion(t.Context())
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	return version.Number
 }
 
@@ -103,19 +103,5 @@ func assertProblems(t *testing.T, report importer.Report, expectedPatterns ...st
 		if prefix, substring, _ := strings.Cut(expected, "…"); !strings.HasPrefix(actual, prefix) || !strings.Contains(actual, substring) {
 			t.Errorf("actual problem %q, expected %q", actual, expected)
 		}
-	}
-}
-
-func requireNoError(t *testing.T, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatalf("unexpected error: %v", err)
-	}
-}
-
-func assertEqual[T any](t *testing.T, actual, expected T) {
-	t.Helper()
-	if diff := cmp.Diff(expected, actual); diff != "" {
-		t.Errorf("mismatch (-expected +actual):\n%s", diff)
 	}
 }

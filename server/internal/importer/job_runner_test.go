@@ -12,6 +12,7 @@ import (
 	"rimwise/server/internal/importer"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/testserver"
+	"rimwise/server/internal/testutil/assert"
 )
 
 var boxQtyChangeLines = []string{"partNumber,boxQty", "AZ-MC125,50"}
@@ -26,13 +27,13 @@ func (sample sampleCatalog) startRunner(t *testing.T) *importer.JobRunner {
 func submitProducts(t *testing.T, runner *importer.JobRunner, lines ...string) importer.Job {
 	t.Helper()
 	id, err := runner.Submit(t.Context(), newFile(importer.Products, lines...))
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	return waitForJob(t, runner, id)
 }
 
 func applyJob(t *testing.T, runner *importer.JobRunner, preview importer.Job) importer.Job {
 	t.Helper()
-	requireNoError(t, runner.Apply(t.Context(), preview.ID, preview.Run, "editor@example.com"))
+	assert.NoError(t, runner.Apply(t.Context(), preview.ID, preview.Run, "editor@example.com"))
 	return waitForJob(t, runner, preview.ID)
 }
 
@@ -53,8 +54,8 @@ func TestAnotherInstanceAppliesAPreview(t *testing.T) {
 
 	job := applyJob(t, sample.startRunner(t), preview)
 
-	assertEqual(t, job.State, importer.JobApplied)
-	assertEqual(t, sample.getProduct(t, "AZ-MC125").BoxQty, 50)
+	assert.Equal(t, job.State, importer.JobApplied)
+	assert.Equal(t, sample.getProduct(t, "AZ-MC125").BoxQty, 50)
 }
 
 func TestRepeatedConfirmationImportsOnce(t *testing.T) {
@@ -66,8 +67,8 @@ func TestRepeatedConfirmationImportsOnce(t *testing.T) {
 
 	job := applyJob(t, runner, preview)
 
-	assertEqual(t, job.State, importer.JobApplied)
-	assertEqual(t, sample.getProduct(t, "AZ-MC125").BoxQty, 75)
+	assert.Equal(t, job.State, importer.JobApplied)
+	assert.Equal(t, sample.getProduct(t, "AZ-MC125").BoxQty, 75)
 }
 
 func TestCatalogChangeAfterThePreview(t *testing.T) {
@@ -80,17 +81,17 @@ func TestCatalogChangeAfterThePreview(t *testing.T) {
 
 	t.Run("yields a new preview", func(t *testing.T) {
 		rows, err := runner.ListJobRows(t.Context(), newPreview, catalog.StatusChanged, 0, 10)
-		requireNoError(t, err)
-		assertEqual(t, newPreview.ReplacesStalePreview, true)
-		assertEqual(t, rows[0].Changes, []importer.CellChange{{ColumnName: "boxQty", Before: "75", After: "50"}})
+		assert.NoError(t, err)
+		assert.Equal(t, newPreview.ReplacesStalePreview, true)
+		assert.Equal(t, rows[0].Changes, []importer.CellChange{{ColumnName: "boxQty", Before: "75", After: "50"}})
 	})
 	t.Run("ignores another confirmation of the stale preview", func(t *testing.T) {
 		applyJob(t, runner, stalePreview)
-		assertEqual(t, sample.getProduct(t, "AZ-MC125").BoxQty, 75)
+		assert.Equal(t, sample.getProduct(t, "AZ-MC125").BoxQty, 75)
 	})
 	t.Run("imports once the new preview is confirmed", func(t *testing.T) {
 		applyJob(t, runner, newPreview)
-		assertEqual(t, sample.getProduct(t, "AZ-MC125").BoxQty, 50)
+		assert.Equal(t, sample.getProduct(t, "AZ-MC125").BoxQty, 50)
 	})
 }
 
@@ -99,11 +100,11 @@ func TestJobOfALostInstanceCanBeCheckedAgain(t *testing.T) {
 	runner := sample.startRunner(t)
 	id := submitProducts(t, runner, boxQtyChangeLines...).ID
 	sample.db.MustExec("UPDATE import_jobs SET state = 'applying', heartbeat_at = NOW() - INTERVAL 1 MINUTE")
-	assertEqual(t, waitForJob(t, runner, id).State, importer.JobInterrupted)
+	assert.Equal(t, waitForJob(t, runner, id).State, importer.JobInterrupted)
 
-	requireNoError(t, runner.Recheck(t.Context(), id))
+	assert.NoError(t, runner.Recheck(t.Context(), id))
 
-	assertEqual(t, waitForJob(t, runner, id).CanApply(), true)
+	assert.Equal(t, waitForJob(t, runner, id).CanApply(), true)
 }
 
 func TestProblemsArePagedAcrossChunks(t *testing.T) {
@@ -112,8 +113,8 @@ func TestProblemsArePagedAcrossChunks(t *testing.T) {
 
 	problems, err := runner.ListJobProblems(t.Context(), job, 99, 2)
 
-	requireNoError(t, err)
-	assertEqual(t, job.ProblemCount, 150)
+	assert.NoError(t, err)
+	assert.Equal(t, job.ProblemCount, 150)
 	assertProblems(t, importer.Report{Problems: problems}, "Row 101:", "Row 102:")
 }
 
@@ -123,8 +124,8 @@ func TestFileLargerThanOneChunkIsStoredIntact(t *testing.T) {
 
 	file, err := runner.GetJobFile(t.Context(), submitProducts(t, runner, content).ID)
 
-	requireNoError(t, err)
-	assertEqual(t, string(file.Content) == content, true)
+	assert.NoError(t, err)
+	assert.Equal(t, string(file.Content) == content, true)
 }
 
 func TestUploadDeletesExpiredJobs(t *testing.T) {
@@ -136,8 +137,8 @@ func TestUploadDeletesExpiredJobs(t *testing.T) {
 	submitProducts(t, runner, boxQtyChangeLines...)
 
 	_, err := runner.GetJob(t.Context(), expiredID)
-	assertEqual(t, errors.Is(err, importer.ErrJobNotFound), true)
+	assert.Equal(t, errors.Is(err, importer.ErrJobNotFound), true)
 	var chunkCount int
-	requireNoError(t, sample.db.Get(&chunkCount, "SELECT COUNT(*) FROM import_job_chunks WHERE job_id = ?", expiredID))
-	assertEqual(t, chunkCount, 0)
+	assert.NoError(t, sample.db.Get(&chunkCount, "SELECT COUNT(*) FROM import_job_chunks WHERE job_id = ?", expiredID))
+	assert.Equal(t, chunkCount, 0)
 }

@@ -5,6 +5,7 @@ import (
 
 	"rimwise/server/internal/catalog"
 	"rimwise/server/internal/importer"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const requiredProductHeader = "partNumber,name,line,category,boxQty"
@@ -17,7 +18,7 @@ func TestNewProductStoresEveryColumn(t *testing.T) {
 		"NEW-1;New clip;FORGE;Clip-on;Zinc;Oz;1,75;50;Alloy, Steel;40000000013|box-1;mc;MC new;Text;https://example.com/a.png;No")
 
 	actual := sample.getProduct(t, "NEW-1")
-	assertEqual(t, actual, catalog.Product{
+	assert.Equal(t, actual, catalog.Product{
 		ID: actual.ID, UpdatedAt: actual.UpdatedAt, Version: 3,
 		PartNumber: "NEW-1", Name: "New clip", Line: catalog.LineB, Category: catalog.CategoryClip,
 		Material: catalog.MaterialZinc, WeightGrams: new(49.611625), NominalUnit: catalog.UnitOunce, BoxQty: 50,
@@ -34,7 +35,7 @@ func TestAbsentColumnsKeepTheirValuesAndEmptyCellsClearThem(t *testing.T) {
 
 	actual := sample.getProduct(t, "AZ-MC125")
 	expected.BoxQty, expected.Series, expected.Version, expected.UpdatedAt = 100, "", 3, actual.UpdatedAt
-	assertEqual(t, actual, expected)
+	assert.Equal(t, actual, expected)
 }
 
 func TestProductPreview(t *testing.T) {
@@ -47,16 +48,16 @@ func TestProductPreview(t *testing.T) {
 		"NEW-2,Second,Apex,clip,25,ZZ,1")
 
 	t.Run("classifies the rows", func(t *testing.T) {
-		assertEqual(t, listStatuses(report), []catalog.Status{"changed", "unchanged", "added", "added"})
+		assert.Equal(t, listStatuses(report), []catalog.Status{"changed", "unchanged", "added", "added"})
 	})
 	t.Run("lists only the cells that change", func(t *testing.T) {
-		assertEqual(t, report.Rows[0].Changes, []importer.CellChange{{ColumnName: "boxQty", Before: "25", After: "50"}})
+		assert.Equal(t, report.Rows[0].Changes, []importer.CellChange{{ColumnName: "boxQty", Before: "25", After: "50"}})
 	})
 	t.Run("lists new clip styles", func(t *testing.T) {
-		assertEqual(t, report.NewClipStyles, []importer.NewClipStyle{{Code: "ZZ", FirstRowNumber: 4, ProductCount: 2}})
+		assert.Equal(t, report.NewClipStyles, []importer.NewClipStyle{{Code: "ZZ", FirstRowNumber: 4, ProductCount: 2}})
 	})
-	t.Run("lists ignored columns", func(t *testing.T) { assertEqual(t, report.IgnoredHeaders, []string{"Price"}) })
-	t.Run("writes nothing", func(t *testing.T) { assertEqual(t, sample.getVersionNumber(t), 2) })
+	t.Run("lists ignored columns", func(t *testing.T) { assert.Equal(t, report.IgnoredHeaders, []string{"Price"}) })
+	t.Run("writes nothing", func(t *testing.T) { assert.Equal(t, sample.getVersionNumber(t), 2) })
 }
 
 func TestOneBadRowPreventsTheWholeImport(t *testing.T) {
@@ -67,7 +68,7 @@ func TestOneBadRowPreventsTheWholeImport(t *testing.T) {
 			report := sample.importFile(t, newFile(importer.Products, "partNumber,boxQty", "AZ-MC125,50", badRow), false)
 
 			assertProblems(t, report, "Row 3")
-			assertEqual(t, sample.getVersionNumber(t), 2)
+			assert.Equal(t, sample.getVersionNumber(t), 2)
 		})
 	}
 }
@@ -93,7 +94,7 @@ func TestProductSpellingsMatchTheStoredValue(t *testing.T) {
 			report := sample.previewLines(t, importer.Products, lines...)
 
 			assertProblems(t, report)
-			assertEqual(t, listStatuses(report), []catalog.Status{catalog.StatusUnchanged})
+			assert.Equal(t, listStatuses(report), []catalog.Status{catalog.StatusUnchanged})
 		})
 	}
 }
@@ -102,7 +103,7 @@ func TestConsoleLabelsAndCommonNamesServeAsProductHeaders(t *testing.T) {
 	report := openSampleCatalog(t).previewLines(t, importer.Products,
 		"Part #,Pieces per box,UPC,Clip Style,Rim Type", "AZ-MC050,50,40000000013,AW,All")
 
-	assertEqual(t, report.Rows[0].Changes, []importer.CellChange{
+	assert.Equal(t, report.Rows[0].Changes, []importer.CellChange{
 		{ColumnName: "boxQty", Before: "25", After: "50"},
 		{ColumnName: "barcodes", Before: "040000100027", After: "040000000013"},
 		{ColumnName: "clipStyleCode", Before: "MC", After: "AW"},
@@ -118,19 +119,19 @@ func TestClipsThatNoRuleCanFindAreCounted(t *testing.T) {
 		"NEW-4,Discontinued,Apex,clip,25,,,no",
 		"NEW-5,Hammer,Apex,tool,1,,,yes")
 
-	assertEqual(t, report.UnmatchableClips, importer.UnmatchableClips{Count: 2, FirstRowNumber: 3})
+	assert.Equal(t, report.UnmatchableClips, importer.UnmatchableClips{Count: 2, FirstRowNumber: 3})
 }
 
 func TestFileWithoutAKeyColumnListsItsUnknownHeaders(t *testing.T) {
 	report := openSampleCatalog(t).previewLines(t, importer.Products, "Catalog code,name,boxQty", "A-1,New,1")
 
-	assertEqual(t, report.IgnoredHeaders, []string{"Catalog code"})
+	assert.Equal(t, report.IgnoredHeaders, []string{"Catalog code"})
 }
 
 func TestSpaceGroupsThousands(t *testing.T) {
 	report := openSampleCatalog(t).previewLines(t, importer.Products, "partNumber;boxQty", "AZ-MC050;1\u00a0000")
 
-	assertEqual(t, report.Rows[0].Changes, []importer.CellChange{{ColumnName: "boxQty", Before: "25", After: "1000"}})
+	assert.Equal(t, report.Rows[0].Changes, []importer.CellChange{{ColumnName: "boxQty", Before: "25", After: "1000"}})
 }
 
 func TestProductProblemsNameTheirCause(t *testing.T) {

@@ -20,6 +20,7 @@ import (
 	"rimwise/server/internal/mail"
 	"rimwise/server/internal/mysql/mysqltest"
 	"rimwise/server/internal/testserver"
+	"rimwise/server/internal/testutil/assert"
 )
 
 // fixture is a queue on real Redis whose mail jobs deliver to a real SMTP server.
@@ -37,10 +38,10 @@ func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	f := &fixture{t: t, redis: testserver.StartRedis(t), mailpit: testserver.StartMailpit(t), objects: imagestest.NewBackend()}
 	mailer, err := mail.NewSMTPMailer("smtp://"+f.mailpit.Address, "catalog@example.com")
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 	f.queue, err = NewQueue("redis://"+f.redis.Address, slog.New(slog.NewTextHandler(t.Output(), nil)))
-	requireError(t, err, nil)
-	t.Cleanup(func() { requireError(t, f.queue.Close(), nil) })
+	assert.NoError(t, err)
+	t.Cleanup(func() { assert.ErrorIs(t, f.queue.Close(), nil) })
 	db := mysqltest.OpenDatabase(t)
 	accounttest.CreateEditor(t, db, "editor@example.com")
 	f.accounts, _ = accounttest.NewService(db, func(config *account.Config) {
@@ -54,7 +55,7 @@ func newFixture(t *testing.T) *fixture {
 func (f *fixture) startWorker() {
 	result := make(chan error)
 	go func() { result <- f.queue.RunWorker(f.t.Context(), f.accounts, f.images) }()
-	f.t.Cleanup(func() { requireError(f.t, <-result, nil) })
+	f.t.Cleanup(func() { assert.ErrorIs(f.t, <-result, nil) })
 }
 
 func (f *fixture) assertDeliveredSubject(expected string) {
@@ -75,18 +76,11 @@ func (f *fixture) waitForDeliveryStatus(expected account.DeliveryStatus) {
 	})
 }
 
-func requireError(t *testing.T, actual, expected error) {
-	t.Helper()
-	if !errors.Is(actual, expected) {
-		t.Fatalf("actual error %v, expected %v", actual, expected)
-	}
-}
-
 func TestWorkerDeliversAnInvitation(t *testing.T) {
 	f := newFixture(t)
 	f.startWorker()
 
-	requireError(t, f.accounts.InviteEditor(t.Context(), "invited@example.com"), nil)
+	assert.NoError(t, f.accounts.InviteEditor(t.Context(), "invited@example.com"))
 
 	f.assertDeliveredSubject("You are invited to edit the Rimwise catalog")
 }
@@ -97,7 +91,7 @@ func TestWorkerCreatesARendition(t *testing.T) {
 
 	url, err := f.images.Upload(t.Context(), bytes.NewReader(imagestest.CreatePNG(t, 8, 8)))
 
-	requireError(t, err, nil)
+	assert.NoError(t, err)
 	testserver.WaitUntil(t, func(ctx context.Context) error {
 		_, err := f.objects.GetObject(ctx, "images/"+path.Base(url))
 		return err
@@ -108,7 +102,7 @@ func TestFailedDeliveryIsRetried(t *testing.T) {
 	f := newFixture(t)
 	f.startWorker()
 	f.mailpit.Kill()
-	requireError(t, f.accounts.RequestPasswordReset(t.Context(), "editor@example.com"), nil)
+	assert.NoError(t, f.accounts.RequestPasswordReset(t.Context(), "editor@example.com"))
 	f.waitForDeliveryStatus(account.DeliveryFailed)
 	f.mailpit.Start()
 
@@ -126,10 +120,10 @@ func TestFailedDeliveryIsRetried(t *testing.T) {
 
 func TestWorkerStartedWithoutRedisRunsEarlierTasksWhenItReturns(t *testing.T) {
 	f := newFixture(t)
-	requireError(t, f.accounts.RequestPasswordReset(t.Context(), "editor@example.com"), nil)
+	assert.NoError(t, f.accounts.RequestPasswordReset(t.Context(), "editor@example.com"))
 	f.redis.Stop()
 	f.startWorker()
-	requireError(t, f.accounts.InviteEditor(t.Context(), "invited@example.com"), account.ErrQueueUnavailable)
+	assert.ErrorIs(t, f.accounts.InviteEditor(t.Context(), "invited@example.com"), account.ErrQueueUnavailable)
 
 	f.redis.Start()
 
@@ -142,5 +136,5 @@ func TestWorkerStopsWhileRedisIsDown(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 
-	requireError(t, f.queue.RunWorker(ctx, f.accounts, f.images), nil)
+	assert.NoError(t, f.queue.RunWorker(ctx, f.accounts, f.images))
 }

@@ -6,12 +6,14 @@ import (
 	"testing"
 
 	"golang.org/x/text/encoding/unicode"
+
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestCSVVariantsReadLikeACleanFile(t *testing.T) {
 	const clean = "partNumber,name,weight\nA-1,Póster,\nB-2,Clip,5\n"
 	utf16, err := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().String(clean)
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	variants := map[string]string{
 		"byte order mark":       "\ufeff" + clean,
 		"UTF-16":                utf16,
@@ -35,8 +37,8 @@ func TestCSVVariantsReadLikeACleanFile(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			table := readTable(t, []byte(content))
 
-			assertEqual(t, listCells(table), [][]string{{"A-1", "Póster", ""}, {"B-2", "Clip", "5"}})
-			assertEqual(t, table.Problems, nil)
+			assert.Equal(t, listCells(table), [][]string{{"A-1", "Póster", ""}, {"B-2", "Clip", "5"}})
+			assert.Equal(t, table.Problems, nil)
 		})
 	}
 }
@@ -44,26 +46,26 @@ func TestCSVVariantsReadLikeACleanFile(t *testing.T) {
 func TestRowNumbersMatchASpreadsheetApplication(t *testing.T) {
 	table := readTable(t, []byte("Title\n\npartNumber,name\nA,\"two\n\nlines\"\n\nB,b\n"))
 
-	assertEqual(t, table.Rows, []Row{{4, []string{"A", "two\n\nlines"}}, {6, []string{"B", "b"}}})
+	assert.Equal(t, table.Rows, []Row{{4, []string{"A", "two\n\nlines"}}, {6, []string{"B", "b"}}})
 }
 
 func TestQuotationMarkInsideAnUnquotedCellIsText(t *testing.T) {
 	table := readTable(t, []byte("partNumber,name\nA,12\" gauge\nB,b\n"))
 
-	assertEqual(t, listCells(table), [][]string{{"A", `12" gauge`}, {"B", "b"}})
+	assert.Equal(t, listCells(table), [][]string{{"A", `12" gauge`}, {"B", "b"}})
 }
 
 func TestUnknownHeadersAreReported(t *testing.T) {
 	table := readTable(t, []byte("partNumber,Price,name\nA,1,a\n"))
 
-	assertEqual(t, table.IgnoredHeaders, []string{"Price"})
+	assert.Equal(t, table.IgnoredHeaders, []string{"Price"})
 }
 
 func TestWindows1252IsDecodedWhenChosen(t *testing.T) {
 	table, err := Read([]byte("partNumber,name\nA,P\xf3ster \x96 \xbc\n"), Windows1252, testColumns)
 
-	requireNoError(t, err)
-	assertEqual(t, listCells(table), [][]string{{"A", "Póster – ¼"}})
+	assert.NoError(t, err)
+	assert.Equal(t, listCells(table), [][]string{{"A", "Póster – ¼"}})
 }
 
 func TestMalformedRowsAreLocated(t *testing.T) {
@@ -106,5 +108,5 @@ func TestFileOverTheSizeLimitIsRefused(t *testing.T) {
 func TestFileAtTheRowLimitIsRead(t *testing.T) {
 	table := readTable(t, []byte("partNumber,name\n"+strings.Repeat("A,a\n", MaxRowCount)))
 
-	assertEqual(t, len(table.Rows), MaxRowCount)
+	assert.Equal(t, len(table.Rows), MaxRowCount)
 }

@@ -5,7 +5,7 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
+	"rimwise/server/internal/testutil/assert"
 )
 
 var testColumns = []RequestedColumn{
@@ -17,7 +17,7 @@ var testColumns = []RequestedColumn{
 func readTable(t *testing.T, content []byte) Table {
 	t.Helper()
 	table, err := Read(content, UTF8, testColumns)
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	return table
 }
 
@@ -33,19 +33,5 @@ func assertRefused(t *testing.T, content []byte, expectedSubstring string) {
 	_, err := Read(content, UTF8, testColumns)
 	if actual, isProblem := errors.AsType[Problem](err); !isProblem || !strings.Contains(actual.Error(), expectedSubstring) {
 		t.Errorf("actual error %v, expected a Problem that contains %q", err, expectedSubstring)
-	}
-}
-
-func requireNoError(t *testing.T, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatalf("unexpected error: %v", err)
-	}
-}
-
-func assertEqual[T any](t *testing.T, actual, expected T) {
-	t.Helper()
-	if diff := cmp.Diff(expected, actual); diff != "" {
-		t.Errorf("mismatch (-expected +actual):\n%s", diff)
 	}
 }

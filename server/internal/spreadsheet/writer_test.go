@@ -4,12 +4,14 @@ import (
 	"bytes"
 	"slices"
 	"testing"
+
+	"rimwise/server/internal/testutil/assert"
 )
 
 func writeRows(t *testing.T, format Format, rows [][]string) []byte {
 	t.Helper()
 	var output bytes.Buffer
-	requireNoError(t, Write(&output, format, Sheet{
+	assert.NoError(t, Write(&output, format, Sheet{
 		Name:    "Products",
 		Columns: []ColumnLayout{{"partNumber", 10, false}, {"name", 10, false}, {"weight", 10, true}},
 		Rows:    slices.Values(rows),
@@ -20,7 +22,7 @@ func writeRows(t *testing.T, format Format, rows [][]string) []byte {
 func TestCSVEscapesFormulas(t *testing.T) {
 	actual := writeRows(t, CSV, [][]string{{"=1+1", "@SUM(A1)", "5"}, {"+A", "-B", ""}})
 
-	assertEqual(t, string(actual), "\ufeffpartNumber,name,weight\r\n'=1+1,'@SUM(A1),5\r\n'+A,'-B,\r\n")
+	assert.Equal(t, string(actual), "\ufeffpartNumber,name,weight\r\n'=1+1,'@SUM(A1),5\r\n'+A,'-B,\r\n")
 }
 
 func TestWrittenCellsReadBackUnchanged(t *testing.T) {
@@ -33,7 +35,7 @@ func TestWrittenCellsReadBackUnchanged(t *testing.T) {
 	}
 	for _, format := range []Format{CSV, XLSX} {
 		t.Run(string(format), func(t *testing.T) {
-			assertEqual(t, listCells(readTable(t, writeRows(t, format, expected))), expected)
+			assert.Equal(t, listCells(readTable(t, writeRows(t, format, expected))), expected)
 		})
 	}
 }

@@ -8,6 +8,8 @@ import (
 	"testing"
 
 	"github.com/xuri/excelize/v2"
+
+	"rimwise/server/internal/testutil/assert"
 )
 
 const testSheetName = "Sheet1"
@@ -15,7 +17,7 @@ const testSheetName = "Sheet1"
 func newWorkbook(t *testing.T, rows ...[]any) *excelize.File {
 	t.Helper()
 	workbook := excelize.NewFile()
-	t.Cleanup(func() { requireNoError(t, workbook.Close()) })
+	t.Cleanup(func() { assert.NoError(t, workbook.Close()) })
 	addSheet(t, workbook, testSheetName, rows...)
 	return workbook
 }
@@ -23,23 +25,23 @@ func newWorkbook(t *testing.T, rows ...[]any) *excelize.File {
 func addSheet(t *testing.T, workbook *excelize.File, sheetName string, rows ...[]any) {
 	t.Helper()
 	_, err := workbook.NewSheet(sheetName)
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	for index, row := range rows {
-		requireNoError(t, workbook.SetSheetRow(sheetName, "A"+strconv.Itoa(index+1), &row))
+		assert.NoError(t, workbook.SetSheetRow(sheetName, "A"+strconv.Itoa(index+1), &row))
 	}
 }
 
 func saveWorkbook(t *testing.T, workbook *excelize.File) []byte {
 	t.Helper()
 	content, err := workbook.WriteToBuffer()
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	return content.Bytes()
 }
 
 func TestXLSXRowsKeepTheirNumbersBelowATitle(t *testing.T) {
 	workbook := newWorkbook(t, []any{"Price list"}, nil, []any{nil, "Part Number", "Name"}, nil, []any{nil, "A", "a", "remark"})
 
-	assertEqual(t, readTable(t, saveWorkbook(t, workbook)).Rows, []Row{{5, []string{"A", "a"}}})
+	assert.Equal(t, readTable(t, saveWorkbook(t, workbook)).Rows, []Row{{5, []string{"A", "a"}}})
 }
 
 func TestNumberFormatsDoNotAlterValues(t *testing.T) {
@@ -53,6 +55,9 @@ func TestNumberFormatsDoNotAlterValues(t *testing.T) {
 		"scientific notation":   {2100000001255, "0.00E+00", "2100000001255"},
 		"long general number":   {2100000001255, "General", "2100000001255"},
 		"binary rounding error": {0.30000000000000004, "General", "0.3"},
+		"fraction":              {1.25, "# ?/?", "1.25"},
+		"fraction below one":    {0.25, "# ??/??", "0.25"},
+		"date like a fraction":  {45661, "m/d", "1/4"},
 		"leading zeros":         {125, "00000", "00125"},
 		"date":                  {45538, "d-mmm", "3-Sep"},
 		"text":                  {"1.50", "0.0", "1.50"},
@@ -62,43 +67,43 @@ func TestNumberFormatsDoNotAlterValues(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			workbook := newWorkbook(t, []any{"partNumber", "weight"}, []any{"A", testCase.value})
 			style, err := workbook.NewStyle(&excelize.Style{CustomNumFmt: &testCase.numberFormat})
-			requireNoError(t, err)
-			requireNoError(t, workbook.SetCellStyle(testSheetName, "B2", "B2", style))
+			assert.NoError(t, err)
+			assert.NoError(t, workbook.SetCellStyle(testSheetName, "B2", "B2", style))
 
-			assertEqual(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", testCase.expected}})
+			assert.Equal(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", testCase.expected}})
 		})
 	}
 }
 
 func TestMergedCellAppliesToEachOfItsRows(t *testing.T) {
 	workbook := newWorkbook(t, []any{"partNumber", "name"}, []any{"A", "shared"}, []any{"B"}, []any{"C"})
-	requireNoError(t, workbook.MergeCell(testSheetName, "B2", "B3"))
+	assert.NoError(t, workbook.MergeCell(testSheetName, "B2", "B3"))
 
-	assertEqual(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", "shared"}, {"B", "shared"}, {"C", ""}})
+	assert.Equal(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", "shared"}, {"B", "shared"}, {"C", ""}})
 }
 
 func TestCoverAndHiddenSheetsAreSkipped(t *testing.T) {
 	workbook := newWorkbook(t, []any{"Read me"})
 	addSheet(t, workbook, "Old", []any{"partNumber", "name"}, []any{"OLD", "old"})
 	addSheet(t, workbook, "Current", []any{"partNumber", "name"}, []any{"A", "a"})
-	requireNoError(t, workbook.SetSheetVisible("Old", false))
+	assert.NoError(t, workbook.SetSheetVisible("Old", false))
 
-	assertEqual(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", "a"}})
+	assert.Equal(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", "a"}})
 }
 
 func TestSheetWithAnIdentifyingColumnRulesOutOtherSheets(t *testing.T) {
 	workbook := newWorkbook(t, []any{"name", "weight"}, []any{"Pallet", 20})
 	addSheet(t, workbook, "Parts", []any{"partNumber", "name"}, []any{"A", "a"})
 
-	assertEqual(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", "a"}})
+	assert.Equal(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", "a"}})
 }
 
 func TestChartSheetIsSkipped(t *testing.T) {
 	workbook := newWorkbook(t, []any{"partNumber", "weight"}, []any{"A", 5})
 	chart := &excelize.Chart{Type: excelize.Col, Series: []excelize.ChartSeries{{Values: "Sheet1!$B$2:$B$2"}}}
-	requireNoError(t, workbook.AddChartSheet("Chart", chart))
+	assert.NoError(t, workbook.AddChartSheet("Chart", chart))
 
-	assertEqual(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", "5"}})
+	assert.Equal(t, listCells(readTable(t, saveWorkbook(t, workbook))), [][]string{{"A", "5"}})
 }
 
 func TestTwoImportableSheetsAreRefused(t *testing.T) {
@@ -110,7 +115,7 @@ func TestTwoImportableSheetsAreRefused(t *testing.T) {
 
 func TestUncalculatedFormulaIsRefused(t *testing.T) {
 	workbook := newWorkbook(t, []any{"partNumber", "weight"}, []any{"A"})
-	requireNoError(t, workbook.SetCellFormula(testSheetName, "B2", "2+3"))
+	assert.NoError(t, workbook.SetCellFormula(testSheetName, "B2", "2+3"))
 
 	assertRefused(t, saveWorkbook(t, workbook), "never calculated")
 }
@@ -122,7 +127,7 @@ func TestOnlyFormulasWithoutAResultCountAsUncalculated(t *testing.T) {
 		`<c r="B2"><f>2+3</f><v>5</v></c>`:    false,
 		`<c r="B2" t="str"><f>""</f><v/></c>`: false,
 	} {
-		t.Run(cellXML, func(t *testing.T) { assertEqual(t, uncalculatedFormulaPattern.MatchString(cellXML), expected) })
+		t.Run(cellXML, func(t *testing.T) { assert.Equal(t, uncalculatedFormulaPattern.MatchString(cellXML), expected) })
 	}
 }
 
@@ -141,10 +146,10 @@ func buildArchive(t *testing.T, header *zip.FileHeader, content string) []byte {
 		create = archive.CreateRaw
 	}
 	part, err := create(header)
-	requireNoError(t, err)
+	assert.NoError(t, err)
 	_, err = part.Write([]byte(content))
-	requireNoError(t, err)
-	requireNoError(t, archive.Close())
+	assert.NoError(t, err)
+	assert.NoError(t, archive.Close())
 	return output.Bytes()
 }
 

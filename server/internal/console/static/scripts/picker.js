@@ -14,19 +14,24 @@ for (const picker of document.querySelectorAll('[data-picker]')) {
     results.scrollIntoView({ block: 'nearest' });
   });
 
+  let pendingSearch;
   searchInput.addEventListener('input', () => {
     const query = searchInput.value.trim();
-    loadResults(
+    pendingSearch = loadResults(
       query && `${picker.dataset.picker}?${new URLSearchParams({ q: query })}`,
     );
   });
 
   // Enter would otherwise submit, and so publish, the form.
-  picker.addEventListener('keydown', event => {
+  picker.addEventListener('keydown', async event => {
     if (event.key !== 'Enter') return;
     event.preventDefault();
-    if (event.target === searchInput) results.querySelector('input')?.focus();
-    else event.target.click();
+    if (event.target !== searchInput) return event.target.click();
+    // The results on screen can still be those of the previous query.
+    await pendingSearch;
+    if (document.activeElement === searchInput) {
+      results.querySelector('input')?.focus();
+    }
   });
 
   results.addEventListener('change', ({ target }) => {

@@ -58,6 +58,11 @@ textarea {
   resize: vertical;
 }
 
+.field > textarea {
+  min-height: calc(3lh + 16px);
+  field-sizing: content;
+}
+
 select {
   padding-right: 32px;
   background: var(--background) url('../chevron.svg') right 8px center / 18px
@@ -175,4 +180,34 @@ progress::-webkit-progress-value {
 
 progress::-moz-progress-bar {
   background: var(--primary);
+}
+
+progress:indeterminate {
+  background: linear-gradient(90deg, transparent, var(--primary), transparent)
+    50% 0 / 40% 100% no-repeat var(--border);
+}
+
+progress:indeterminate::-webkit-progress-bar {
+  background: none;
+}
+
+progress:indeterminate::-moz-progress-bar {
+  background: none;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  /* One cycle lasts as long as the progress page's refresh interval. */
+  progress:indeterminate {
+    animation: indeterminate-progress 1s linear infinite;
+  }
+}
+
+@keyframes indeterminate-progress {
+  from {
+    background-position: -70% 0;
+  }
+
+  to {
+    background-position: 170% 0;
+  }
 }

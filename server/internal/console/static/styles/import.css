@@ -103,3 +103,20 @@
   background: var(--success-subtle);
   color: var(--success);
 }
+
+/* On a phone the message gets a line of its own. */
+@container (width < 560px) {
+  .problem-table tr {
+    display: grid;
+    grid-template-columns: 72px 1fr;
+  }
+
+  .problem-table th:last-child {
+    display: none;
+  }
+
+  .problem-table td:last-child {
+    grid-column: 1 / -1;
+    padding: 0 12px 10px;
+  }
+}

@@ -12,8 +12,8 @@
   padding: 32px 40px 48px;
 }
 
-.main-narrow {
-  max-width: 800px;
+.main-narrow > * {
+  max-width: 720px;
 }
 
 .shell .skip-link {
@@ -177,10 +177,6 @@
   flex-direction: column;
   gap: 16px;
   min-width: 0;
-}
-
-.narrow {
-  max-width: 640px;
 }
 
 /* Equal columns that wrap. */

@@ -61,6 +61,10 @@
   font-weight: 600;
 }
 
+.conflict .badge {
+  white-space: normal;
+}
+
 .conflict-value {
   max-height: 12em;
   overflow-y: auto;

@@ -13,7 +13,7 @@
 }
 
 .toolbar .search-box {
-  flex: 99 1 200px;
+  flex: 99 1 260px;
 }
 
 .search-box {

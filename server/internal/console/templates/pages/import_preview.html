@@ -66,7 +66,7 @@
   <input type="hidden" name="run" value="{{.Run}}">
   <button class="button button-primary">{{template "icon" "check"}}Import {{formatCount .WriteCount "row" "rows"}}</button>
   <a class="button button-quiet" href="/console/import?kind={{.Subject}}">Cancel</a>
-  <p class="muted">The rows reach phones together, as one catalog version.</p>
+  <p class="action-bar-hint">The rows reach phones together, as one catalog version.</p>
 </form>
 {{end}}
 {{end}}

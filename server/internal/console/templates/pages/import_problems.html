@@ -13,7 +13,7 @@
 <section id="problems-by-column" class="card">
   <header class="card-header"><h2>By column</h2></header>
   <div class="table-scroll">
-    <table class="table import-table">
+    <table class="table import-table problem-table">
       <thead><tr><th scope="col">Problems</th><th scope="col">Column</th><th scope="col">The first one</th></tr></thead>
       <tbody>
         {{range .ProblemsByColumn}}
@@ -30,7 +30,7 @@
 {{end}}
 <div class="card">
   <div class="table-scroll">
-    <table class="table import-table">
+    <table class="table import-table problem-table">
       <thead><tr><th scope="col">Row</th><th scope="col">Column</th><th scope="col">Problem</th></tr></thead>
       <tbody>
         {{range .Problems}}

@@ -55,11 +55,13 @@
 {{end}}
 
 {{define "setupSteps"}}
+{{if not (or .Counts.Products .Counts.FitmentRules)}}
 <section class="hero hero-welcome">
   <svg class="hero-art" aria-hidden="true"><use href="#wheel"/></svg>
   <h2>Put your catalog on every phone</h2>
   <p>Start with the spreadsheets you already have. Whatever you save here reaches the app by itself.</p>
 </section>
+{{end}}
 <ol class="card item-list setup-steps">
   {{template "setupStep" dict "isDone" .Manufacturer.Name "href" "/console/manufacturer" "title" "Name your company and its two product lines" "detail" "Your spreadsheet can then use the lines’ own names."}}
   {{template "setupStep" dict "isDone" .Counts.Products "href" "/console/import?kind=products" "title" "Import your products" "detail" "From Excel or CSV, with a preview before anything is saved. Clip styles are created for you."}}

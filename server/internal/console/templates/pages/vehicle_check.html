@@ -6,12 +6,12 @@
 <section class="card card-body">{{template "vehicleCheckForm" .Form}}</section>
 {{if .Matches}}
 <div class="card-grid">
-  {{range .Matches}}
+  {{range $match := .Matches}}
   <section class="card rule-match">
     <header class="card-header">
       <span class="rule-code" title="Clip style">{{.ClipStyleCode}}</span>
       <div>
-        <h2>{{getRimTypeLabel .RimType}}, {{with .Trim}}{{.}} trim{{else}}all trims{{end}}</h2>
+        <h2>{{getRimTypeLabel .RimType}}, {{with .Trim}}{{.}} trim{{else}}{{if $match.HasTrimExceptions}}other{{else}}all{{end}} trims{{end}}</h2>
         <p class="muted">{{template "ruleYears" .}}{{if .TapeRecommended}} · Tape recommended{{end}}</p>
       </div>
       <a class="button button-small" href="/console/fitment/edit?id={{.ID}}" aria-label="Edit {{.Describe}}">Edit</a>

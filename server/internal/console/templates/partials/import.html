@@ -14,7 +14,7 @@
   <div>
     <strong>{{formatCount (len .) "column is" "columns are"}} ignored</strong>
     <p class="import-columns">{{range .}}<code>{{.}}</code>{{end}}</p>
-    <p class="muted">If one should be imported, give it the name that it has in the template.</p>
+    <p class="muted">To import a column, give it the name that it has in the template.</p>
   </div>
 </div>
 {{end}}
