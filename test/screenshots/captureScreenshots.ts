@@ -9,6 +9,7 @@ import { durations } from '../../src/theme/metrics';
 import { AppPage } from '../browser/AppPage';
 import { launchChromium } from '../browser/chromium';
 import { buildPreview, servePreview } from '../browser/preview';
+import { captureConsole } from './captureConsole';
 import type { Scene } from './scene';
 import { catalogScenes } from './scenes/catalog';
 import { fitmentScenes } from './scenes/fitment';
@@ -88,6 +89,9 @@ async function main() {
           .filter(({ name }) => name.match(filters.variant))
           .map(variant => captureScene(browser, preview.url, scene, variant)),
       );
+    }
+    if ('console'.match(filters.scene)) {
+      await captureConsole(browser, outputDirectory);
     }
   } finally {
     await browser.close();
