@@ -29,10 +29,6 @@ func (p sampleProvider) ListModels(_ context.Context, _ int, vehicleMake vehicle
 	return p.ModelsByMake[vehicleMake.ID], nil
 }
 
-func (p sampleProvider) ListTrims(context.Context, int, string, string) ([]string, error) {
-	return nil, nil
-}
-
 func (p sampleProvider) DecodeVIN(ctx context.Context, vin string) (vehicle.Vehicle, error) {
 	switch vin {
 	case p.Failures.Quota:

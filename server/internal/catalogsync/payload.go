@@ -1,35 +1,35 @@
 package catalogsync
 
 import (
-	"bytes"
 	"crypto/sha256"
-	"encoding/json"
 	"fmt"
 	"io"
-	"iter"
 
 	"github.com/klauspost/compress/gzip"
 
 	"rimwise/server/internal/catalog"
 )
 
-// Payload is an immutable CatalogChanges document. Only its compressed form is kept in memory.
+// snapshotSendfileHandleCount is the number of concurrent responses that can use sendfile.
+const snapshotSendfileHandleCount = 64
+
+// Payload is an immutable CatalogChanges document. Only its compressed form is kept.
 type Payload struct {
 	Version    catalog.Version
-	Gzip       []byte
+	GzipLength int
 	JSONLength int
 	ETag       string
-	gzipFiles  filePool
+	compressed *spillBuffer
 }
 
 // WriteGzip writes the compressed document to w.
 func (p *Payload) WriteGzip(w io.Writer) error {
-	return p.gzipFiles.writeContent(w, p.Gzip)
+	return p.compressed.writeContent(w)
 }
 
 // WriteJSON writes the uncompressed document to w.
 func (p *Payload) WriteJSON(w io.Writer) error {
-	reader, err := gzip.NewReader(bytes.NewReader(p.Gzip))
+	reader, err := gzip.NewReader(p.compressed.newReader())
 	if err != nil {
 		return err
 	}
@@ -37,16 +37,20 @@ func (p *Payload) WriteJSON(w io.Writer) error {
 	return err
 }
 
-// computeETag depends only on content, so all instances agree. It is weak because it covers every content coding.
-func computeETag(content []byte) string {
-	digest := sha256.Sum256(content)
+// formatETag takes the SHA-256 digest of the content, so all instances agree. The ETag is weak because it covers every
+// content coding.
+func formatETag(digest []byte) string {
 	return fmt.Sprintf(`W/"%x"`, digest[:12])
 }
 
 // encodePayload compresses one record at a time, so the uncompressed document is never in memory.
 func encodePayload(changes catalog.Changes) (*Payload, error) {
-	var compressed bytes.Buffer
-	compressor := gzip.NewWriter(&compressed)
+	sendfileHandleCount := 0
+	if changes.IsSnapshot {
+		sendfileHandleCount = snapshotSendfileHandleCount
+	}
+	compressed, hash := newSpillBuffer(sendfileHandleCount), sha256.New()
+	compressor := gzip.NewWriter(io.MultiWriter(compressed, hash))
 	stream := newJSONStream(compressor)
 
 	stream.writeValue(`{"version":`, changes.Version.Number)
@@ -67,55 +71,12 @@ func encodePayload(changes catalog.Changes) (*Payload, error) {
 		return nil, fmt.Errorf("compress catalog version %d: %w", changes.Version.Number, err)
 	}
 
-	content := bytes.Clone(compressed.Bytes()) // The buffer's spare capacity is not retained.
-	return &Payload{Version: changes.Version, Gzip: content, JSONLength: stream.length, ETag: computeETag(content)}, nil
-}
-
-// jsonStream writes JSON piece by piece. It keeps the first error and ignores later writes.
-type jsonStream struct {
-	output  io.Writer
-	encoder *json.Encoder
-	length  int
-	err     error
-}
-
-func newJSONStream(output io.Writer) *jsonStream {
-	stream := &jsonStream{output: output}
-	stream.encoder = json.NewEncoder(stream)
-	stream.encoder.SetEscapeHTML(false)
-	return stream
-}
-
-func (s *jsonStream) Write(data []byte) (int, error) {
-	count, err := s.output.Write(data)
-	s.length += count
-	return count, err
-}
-
-func (s *jsonStream) writeText(text string) {
-	if s.err == nil {
-		_, s.err = io.WriteString(s, text)
-	}
-}
-
-func (s *jsonStream) writeValue(prefix string, value any) {
-	if s.writeText(prefix); s.err == nil {
-		s.err = s.encoder.Encode(value)
-	}
-}
-
-func writeArray[Record any](stream *jsonStream, prefix string, records iter.Seq2[Record, error]) {
-	if stream.writeText(prefix + "["); stream.err != nil {
-		return
-	}
-	separator := ""
-	for record, err := range records {
-		if err != nil {
-			stream.err = err
-			return
-		}
-		stream.writeValue(separator, record)
-		separator = ","
-	}
-	stream.writeText("]")
+	compressed.finish()
+	return &Payload{
+		Version:    changes.Version,
+		GzipLength: compressed.fileLength + len(compressed.tail),
+		JSONLength: stream.length,
+		ETag:       formatETag(hash.Sum(nil)),
+		compressed: compressed,
+	}, nil
 }

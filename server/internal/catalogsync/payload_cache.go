@@ -4,11 +4,9 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
-	"sync"
 	"sync/atomic"
 	"time"
 
-	lru "github.com/hashicorp/golang-lru/v2"
 	"golang.org/x/sync/semaphore"
 	"golang.org/x/sync/singleflight"
 
@@ -19,8 +17,6 @@ import (
 const (
 	buildTimeout             = 2 * time.Minute
 	maxConcurrentDeltaBuilds = 4
-	maxCachedDeltaCount      = 512
-	maxCachedDeltaBytes      = 32 << 20
 )
 
 // payloadKey identifies the changes from since to current. The zero since stands for a snapshot.
@@ -43,29 +39,19 @@ type PayloadCache struct {
 	deltaSlots    *semaphore.Weighted
 
 	snapshot atomic.Pointer[Payload]
-	deltas   *lru.Cache[payloadKey, *Payload]
-	// deltaWriteMutex guards deltaBytes and serialises the additions and evictions that change it.
-	deltaWriteMutex sync.Mutex
-	deltaBytes      int
+	deltas   *deltaCache
 }
 
 // NewPayloadCache returns an empty cache.
 func NewPayloadCache(store *mysql.CatalogStore, versions *VersionTracker, logger *slog.Logger) *PayloadCache {
-	cache := &PayloadCache{
+	return &PayloadCache{
 		store:         store,
 		versions:      versions,
 		logger:        logger,
 		snapshotSlots: semaphore.NewWeighted(1),
 		deltaSlots:    semaphore.NewWeighted(maxConcurrentDeltaBuilds),
+		deltas:        newDeltaCache(),
 	}
-	deltas, err := lru.NewWithEvict(maxCachedDeltaCount, func(_ payloadKey, evicted *Payload) {
-		cache.deltaBytes -= len(evicted.Gzip)
-	})
-	if err != nil {
-		panic(err) // maxCachedDeltaCount is a positive constant
-	}
-	cache.deltas = deltas
-	return cache
 }
 
 // Get returns the changes after since, or a snapshot if since is not in the database's history. The result is never
@@ -104,8 +90,7 @@ func (c *PayloadCache) Get(ctx context.Context, since catalog.Version) (*Payload
 
 func (c *PayloadCache) findPayload(key payloadKey) *Payload {
 	if !key.isSnapshot() {
-		delta, _ := c.deltas.Get(key)
-		return delta
+		return c.deltas.findPayload(key)
 	}
 	if snapshot := c.snapshot.Load(); snapshot != nil && snapshot.Version == key.current {
 		return snapshot
@@ -145,22 +130,12 @@ func (c *PayloadCache) buildPayload(key payloadKey) (*Payload, error) {
 }
 
 func (c *PayloadCache) storePayload(key payloadKey, payload *Payload) {
+	if err := payload.compressed.fileErr; err != nil {
+		c.logger.Warn("serving a large catalog response from memory because TMPDIR is unusable", "error", err)
+	}
 	if key.isSnapshot() {
-		if len(payload.Gzip) >= minPooledBytes {
-			var err error
-			if payload.gzipFiles, err = newFilePool(payload.Gzip); err != nil {
-				c.logger.Warn("serving the snapshot from memory because TMPDIR is unusable", "error", err)
-			}
-		}
 		c.snapshot.Store(payload)
 		return
 	}
-	c.deltaWriteMutex.Lock()
-	defer c.deltaWriteMutex.Unlock()
-	if wasCached, _ := c.deltas.ContainsOrAdd(key, payload); !wasCached {
-		c.deltaBytes += len(payload.Gzip)
-	}
-	for c.deltaBytes > maxCachedDeltaBytes {
-		c.deltas.RemoveOldest()
-	}
+	c.deltas.addPayload(key, payload)
 }

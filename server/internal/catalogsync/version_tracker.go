@@ -4,6 +4,7 @@ package catalogsync
 
 import (
 	"context"
+	"crypto/sha256"
 	"encoding/json"
 	"fmt"
 	"sync"
@@ -149,5 +150,6 @@ func newVersionState(version catalog.Version) (*VersionState, error) {
 	if err != nil {
 		return nil, fmt.Errorf("encode catalog version: %w", err)
 	}
-	return &VersionState{Version: version, JSON: encoded, ETag: computeETag(encoded), Superseded: make(chan struct{})}, nil
+	digest := sha256.Sum256(encoded)
+	return &VersionState{Version: version, JSON: encoded, ETag: formatETag(digest[:]), Superseded: make(chan struct{})}, nil
 }

@@ -51,7 +51,7 @@ func (s *Server) GetCatalog(w http.ResponseWriter, r *http.Request, params api.G
 	// Content-Length lets the client detect a truncated body, so write errors need no handling.
 	if acceptsGzip(r) {
 		header.Set("Content-Encoding", "gzip")
-		header.Set("Content-Length", strconv.Itoa(len(payload.Gzip)))
+		header.Set("Content-Length", strconv.Itoa(payload.GzipLength))
 		_ = payload.WriteGzip(w)
 		return
 	}

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"crypto/rand"
 	"fmt"
 	"net/http"
 	"strings"
@@ -9,6 +10,7 @@ import (
 	"rimwise/server/api"
 	"rimwise/server/api/apitest"
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func formatDeltaPath(since catalog.Version) string {
@@ -41,9 +43,9 @@ func listProductIDs(changes api.CatalogChanges) []string {
 
 func TestUneditedCatalogIsAnEmptySnapshot(t *testing.T) {
 	actual := startServer(t).getChanges(t, "/catalog")
-	assertEqual(t, actual.IsSnapshot, true)
-	assertEqual(t, actual.Version, catalog.InitialVersion)
-	assertEqual(t, listProductIDs(actual), []string{})
+	assert.Equal(t, actual.IsSnapshot, true)
+	assert.Equal(t, actual.Version, catalog.InitialVersion)
+	assert.Equal(t, listProductIDs(actual), []string{})
 }
 
 func TestDeltaHoldsOnlyLaterChangesAndDeletions(t *testing.T) {
@@ -54,10 +56,10 @@ func TestDeltaHoldsOnlyLaterChangesAndDeletions(t *testing.T) {
 
 	for _, path := range []string{formatDeltaPath(since), fmt.Sprintf("/catalog?since=%d", since.Number)} {
 		actual := s.getChanges(t, path)
-		assertEqual(t, api.CatalogVersion{Version: actual.Version, RevisionID: actual.RevisionID}, toAPIVersion(current))
-		assertEqual(t, actual.IsSnapshot, false)
-		assertEqual(t, listProductIDs(actual), []string{"added"})
-		assertEqual(t, actual.Deleted.ProductIds, []string{"removed"})
+		assert.Equal(t, api.CatalogVersion{Version: actual.Version, RevisionID: actual.RevisionID}, toAPIVersion(current))
+		assert.Equal(t, actual.IsSnapshot, false)
+		assert.Equal(t, listProductIDs(actual), []string{"added"})
+		assert.Equal(t, actual.Deleted.ProductIds, []string{"removed"})
 	}
 }
 
@@ -74,8 +76,8 @@ func TestVersionOutsideTheHistoryReceivesASnapshot(t *testing.T) {
 		formatDeltaPath(catalog.Version{Number: since.Number, RevisionID: "%F0%9F%9A%97"}),
 	} {
 		actual := s.getChanges(t, path)
-		assertEqual(t, actual.IsSnapshot, true)
-		assertEqual(t, listProductIDs(actual), []string{"first", "second"})
+		assert.Equal(t, actual.IsSnapshot, true)
+		assert.Equal(t, listProductIDs(actual), []string{"first", "second"})
 	}
 }
 
@@ -84,8 +86,8 @@ func TestCatalogIsNeverOlderThanTheDatabase(t *testing.T) {
 	since := s.saveProducts(t, "first")
 	for index := range 10 {
 		expected := s.saveProducts(t, fmt.Sprintf("tool-%d", index)).Number
-		assertEqual(t, s.getChanges(t, "/catalog").Version, expected)
-		assertEqual(t, s.getChanges(t, formatDeltaPath(since)).Version, expected)
+		assert.Equal(t, s.getChanges(t, "/catalog").Version, expected)
+		assert.Equal(t, s.getChanges(t, formatDeltaPath(since)).Version, expected)
 	}
 }
 
@@ -110,9 +112,30 @@ func TestCatalogIsCompressedOnlyForClientsThatAcceptGzip(t *testing.T) {
 		"gzip": "gzip", "br, GZIP;q=0.5": "gzip", "gzip; q=0": "", "br": "", "identity": "",
 	} {
 		actual := s.Get(t, "/catalog", "Accept-Encoding", acceptEncoding)
-		assertEqual(t, actual.Header.Get("Content-Encoding"), expectedEncoding)
-		assertEqual(t, actual.Header.Get("Vary"), "Accept-Encoding")
-		assertEqual(t, string(actual.Body), expectedBody)
+		assert.Equal(t, actual.Header.Get("Content-Encoding"), expectedEncoding)
+		assert.Equal(t, actual.Header.Get("Vary"), "Accept-Encoding")
+		assert.Equal(t, string(actual.Body), expectedBody)
+	}
+}
+
+func TestCatalogTooLargeForMemoryIsCompleteInBothCodings(t *testing.T) {
+	s := startServer(t)
+	var articles []catalog.Article
+	for range 10 {
+		var body strings.Builder
+		for range 1000 {
+			body.WriteString(rand.Text() + " ")
+		}
+		articles = append(articles, catalog.Article{Kind: catalog.ArticleKindArticle, Title: "Incompressible", BodyMarkdown: body.String()})
+	}
+	s.applyBatch(t, catalog.Records{Articles: articles})
+
+	for _, path := range []string{"/catalog", "/catalog?since=1"} {
+		for _, coding := range []string{"gzip", "identity"} {
+			response := s.Get(t, path, "Accept-Encoding", coding)
+			assert.Equal(t, response.TransferredBytes > 128<<10, true)
+			assert.Equal(t, len(apitest.Decode[api.CatalogChanges](t, response).Articles), len(articles))
+		}
 	}
 }
 
@@ -122,14 +145,14 @@ func TestSharedCachesRevalidateUntilTheNextEdit(t *testing.T) {
 		first := s.Get(t, path)
 		etag := first.Header.Get("ETag")
 		unchanged := s.Get(t, path, "If-None-Match", `"other", `+etag)
-		assertEqual(t, unchanged.Status, http.StatusNotModified)
+		assert.Equal(t, unchanged.Status, http.StatusNotModified)
 		for _, response := range []apitest.Response{first, unchanged} {
-			assertEqual(t, response.Header.Get("Cache-Control"), "public, no-cache")
-			assertEqual(t, response.Header.Get("ETag"), etag)
+			assert.Equal(t, response.Header.Get("Cache-Control"), "public, no-cache")
+			assert.Equal(t, response.Header.Get("ETag"), etag)
 		}
 
 		s.waitForVersion(t, s.saveProducts(t, fmt.Sprintf("tool-%d", index)))
-		assertEqual(t, s.Get(t, path, "If-None-Match", etag).Status, http.StatusOK)
+		assert.Equal(t, s.Get(t, path, "If-None-Match", etag).Status, http.StatusOK)
 	}
 }
 
@@ -138,7 +161,7 @@ func TestInstancesAgreeOnTheETag(t *testing.T) {
 	first.saveProducts(t, "a", "b", "c")
 	etag := first.Get(t, "/catalog").Header.Get("ETag")
 	second := startServerOnDatabase(t, first.database)
-	assertEqual(t, second.Get(t, "/catalog", "If-None-Match", etag).Status, http.StatusNotModified)
+	assert.Equal(t, second.Get(t, "/catalog", "If-None-Match", etag).Status, http.StatusNotModified)
 }
 
 func TestInvalidCatalogParametersAreRefused(t *testing.T) {
@@ -166,5 +189,5 @@ func TestReadThatFailsMidwayIsNeitherServedNorCached(t *testing.T) {
 	s.database.MustExec("RENAME TABLE contacts TO missing_contacts")
 	apitest.AssertError(t, s.Get(t, "/catalog"), http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 	s.database.MustExec("RENAME TABLE missing_contacts TO contacts")
-	assertEqual(t, listProductIDs(s.getChanges(t, "/catalog")), []string{"first"})
+	assert.Equal(t, listProductIDs(s.getChanges(t, "/catalog")), []string{"first"})
 }

@@ -25,15 +25,14 @@ const (
 
 // eventStreams serves the WebSockets of /catalog/events.
 type eventStreams struct {
-	upgrader          websocket.Upgrader
-	heartbeatInterval time.Duration
-	maxCount          int64
-	slots             *semaphore.Weighted
-	count             atomic.Int64
-	closing           chan struct{}
+	upgrader websocket.Upgrader
+	maxCount int64
+	slots    *semaphore.Weighted
+	count    atomic.Int64
+	closing  chan struct{}
 }
 
-func newEventStreams(maxCount int64, heartbeatInterval time.Duration) *eventStreams {
+func newEventStreams(maxCount int64) *eventStreams {
 	return &eventStreams{
 		upgrader: websocket.Upgrader{
 			HandshakeTimeout: eventWriteTimeout,
@@ -44,10 +43,9 @@ func newEventStreams(maxCount int64, heartbeatInterval time.Duration) *eventStre
 				writeInvalidInput(w, reason.Error())
 			},
 		},
-		heartbeatInterval: heartbeatInterval,
-		maxCount:          maxCount,
-		slots:             semaphore.NewWeighted(maxCount),
-		closing:           make(chan struct{}),
+		maxCount: maxCount,
+		slots:    semaphore.NewWeighted(maxCount),
+		closing:  make(chan struct{}),
 	}
 }
 
@@ -85,9 +83,9 @@ func (e *eventStreams) sendVersions(connection *websocket.Conn, state *catalogsy
 	disconnected := make(chan struct{})
 	go func() {
 		defer close(disconnected)
-		e.readUntilDisconnected(connection)
+		readUntilDisconnected(connection)
 	}()
-	heartbeat := time.NewTicker(e.heartbeatInterval)
+	heartbeat := time.NewTicker(eventHeartbeatInterval)
 	defer heartbeat.Stop()
 
 	err := writeMessage(connection, websocket.TextMessage, state.JSON)
@@ -108,9 +106,9 @@ func (e *eventStreams) sendVersions(connection *websocket.Conn, state *catalogsy
 }
 
 // readUntilDisconnected returns when the client closes the connection or misses two heartbeats.
-func (e *eventStreams) readUntilDisconnected(connection *websocket.Conn) {
+func readUntilDisconnected(connection *websocket.Conn) {
 	extendDeadline := func(string) error {
-		return connection.SetReadDeadline(time.Now().Add(e.heartbeatInterval * 5 / 2))
+		return connection.SetReadDeadline(time.Now().Add(eventHeartbeatInterval * 5 / 2))
 	}
 	connection.SetReadLimit(eventBufferBytes)
 	connection.SetPongHandler(extendDeadline)

@@ -3,73 +3,46 @@ package httpapi
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/gorilla/websocket"
 
 	"rimwise/server/api"
 	"rimwise/server/api/apitest"
+	"rimwise/server/internal/testutil/assert"
 )
 
-func configureEventStreams(maxCount int64, heartbeatInterval time.Duration) func(*Server) {
-	return func(server *Server) { server.events = newEventStreams(maxCount, heartbeatInterval) }
-}
-
-func (s *testServer) waitForStreamCount(t *testing.T, expected int) {
-	t.Helper()
-	apitest.WaitForValue(t, expected, s.server.CountEventStreams)
+func limitToOneStream(server *Server) {
+	server.events = newEventStreams(1)
 }
 
 func TestStreamSendsTheCurrentVersionAndEditsOfOtherInstances(t *testing.T) {
 	editing := startServer(t)
 	initial := editing.saveProducts(t, "first")
 	stream := startServerOnDatabase(t, editing.database).OpenEventStream(t, nil)
-	assertEqual(t, apitest.ReadEvent(t, stream), toAPIVersion(initial))
+	assert.Equal(t, apitest.ReadEvent(t, stream), toAPIVersion(initial))
 
 	for _, id := range []string{"second", "third"} {
 		expected := editing.saveProducts(t, id)
-		assertEqual(t, apitest.ReadEvent(t, stream), toAPIVersion(expected))
+		assert.Equal(t, apitest.ReadEvent(t, stream), toAPIVersion(expected))
 	}
 }
 
 func TestStreamOverTheLimitIsRefusedUntilAnotherCloses(t *testing.T) {
-	s := startServer(t, configureEventStreams(1, time.Minute))
+	s := startServer(t, limitToOneStream)
 	first := s.OpenEventStream(t, nil)
 	apitest.ReadEvent(t, first)
 	apitest.AssertError(t, s.Get(t, "/catalog/events"), http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 
 	_ = first.Close()
-	s.waitForStreamCount(t, 0)
+	apitest.WaitForValue(t, 0, s.server.CountEventStreams)
 	apitest.ReadEvent(t, s.OpenEventStream(t, nil))
 }
 
 func TestPlainRequestIsRefusedAndHoldsNoSlot(t *testing.T) {
-	s := startServer(t, configureEventStreams(1, time.Minute))
+	s := startServer(t, limitToOneStream)
 	for range 2 {
 		apitest.AssertError(t, s.Get(t, "/catalog/events"), http.StatusBadRequest, api.ErrorCodeInvalidInput)
 	}
-}
-
-func TestClientThatAnswersHeartbeatsStaysConnected(t *testing.T) {
-	s := startServer(t, configureEventStreams(1, 500*time.Millisecond))
-	stream := s.OpenEventStream(t, nil)
-	apitest.ReadEvent(t, stream)
-
-	sendPong := stream.PingHandler()
-	pingCount := 0
-	stream.SetPingHandler(func(data string) error {
-		if pingCount++; pingCount == 4 { // A client that did not answer would have been dropped by now.
-			s.saveProducts(t, "first")
-		}
-		return sendPong(data)
-	})
-	assertEqual(t, apitest.ReadEvent(t, stream).Version, 2)
-}
-
-func TestClientThatStopsReadingIsDropped(t *testing.T) {
-	s := startServer(t, configureEventStreams(1, 200*time.Millisecond))
-	apitest.ReadEvent(t, s.OpenEventStream(t, nil))
-	s.waitForStreamCount(t, 0)
 }
 
 func TestOversizedMessageClosesTheStream(t *testing.T) {

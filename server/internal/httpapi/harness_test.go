@@ -10,7 +10,6 @@ import (
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
-	"github.com/google/go-cmp/cmp"
 	"github.com/jmoiron/sqlx"
 
 	"rimwise/server/api/apitest"
@@ -28,9 +27,10 @@ type testServer struct {
 	store    *mysql.CatalogStore
 }
 
-// startServer serves the API from a new database. configure runs before the first request.
+// startServer marks the test as parallel and serves the API from a new database. configure runs before the first request.
 func startServer(t *testing.T, configure ...func(*Server)) *testServer {
 	t.Helper()
+	t.Parallel()
 	return startServerOnDatabase(t, mysqltest.OpenDatabase(t), configure...)
 }
 
@@ -86,11 +86,4 @@ func (s *testServer) saveProducts(t *testing.T, ids ...string) catalog.Version {
 		})
 	}
 	return s.applyBatch(t, records)
-}
-
-func assertEqual[T any](t *testing.T, actual, expected T) {
-	t.Helper()
-	if diff := cmp.Diff(expected, actual); diff != "" {
-		t.Errorf("(-expected +actual):\n%s", diff)
-	}
 }

@@ -10,6 +10,7 @@ import (
 	"rimwise/server/api/apitest"
 	"rimwise/server/internal/images"
 	"rimwise/server/internal/images/imagestest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 // startServerWithImage uploads a PNG followed by trailer. The rendition job does not run.
@@ -29,9 +30,9 @@ func TestNewImageIsServedAtOnceAsImmutable(t *testing.T) {
 
 	response := server.Get(t, imagePath)
 
-	assertEqual(t, response.Status, http.StatusOK)
-	assertEqual(t, response.Header.Get("Content-Type"), "image/png")
-	assertEqual(t, response.Header.Get("Cache-Control"), "public, max-age=31536000, immutable")
+	assert.Equal(t, response.Status, http.StatusOK)
+	assert.Equal(t, response.Header.Get("Content-Type"), "image/png")
+	assert.Equal(t, response.Header.Get("Cache-Control"), "public, max-age=31536000, immutable")
 }
 
 func TestOriginalImageIsNotServed(t *testing.T) {
@@ -39,8 +40,8 @@ func TestOriginalImageIsNotServed(t *testing.T) {
 
 	response := server.Get(t, imagePath)
 
-	assertEqual(t, bytes.HasPrefix(response.Body, []byte("\x89PNG")), true)
-	assertEqual(t, bytes.Contains(response.Body, []byte("private trailer")), false)
+	assert.Equal(t, bytes.HasPrefix(response.Body, []byte("\x89PNG")), true)
+	assert.Equal(t, bytes.Contains(response.Body, []byte("private trailer")), false)
 }
 
 func TestUnknownImageIsNotFound(t *testing.T) {

@@ -34,7 +34,7 @@ type Server struct {
 func NewServer(dependencies Dependencies) *Server {
 	return &Server{
 		Dependencies:  dependencies,
-		events:        newEventStreams(maxEventStreams, eventHeartbeatInterval),
+		events:        newEventStreams(maxEventStreams),
 		lookupLimiter: newLookupLimiter(),
 	}
 }

@@ -11,6 +11,7 @@ import (
 	"rimwise/server/api"
 	"rimwise/server/api/apitest"
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 	"rimwise/server/internal/vehicle"
 )
 
@@ -32,10 +33,6 @@ func (fakeProvider) ListModels(_ context.Context, _ int, vehicleMake vehicle.Mak
 	return map[string][]string{"1": {"Roadster"}}[vehicleMake.ID], nil
 }
 
-func (fakeProvider) ListTrims(context.Context, int, string, string) ([]string, error) {
-	return nil, nil
-}
-
 func (fakeProvider) DecodeVIN(_ context.Context, vin string) (vehicle.Vehicle, error) {
 	failures := map[string]error{
 		unknownVIN: vehicle.ErrVINNotRecognised,
@@ -53,16 +50,16 @@ func (s *testServer) decodeVIN(t *testing.T, vin string) apitest.Response {
 
 func TestPickerListsChainFromYearToModel(t *testing.T) {
 	s := startServer(t)
-	assertEqual(t, apitest.Decode[api.YearList](t, s.Get(t, "/vehicles/years")).Years[0], time.Now().Year()+1)
-	assertEqual(t, apitest.Decode[api.MakeList](t, s.Get(t, "/vehicles/makes?year=2018")).Makes, []string{"A & O", "Toyota"})
-	assertEqual(t, apitest.Decode[api.ModelList](t, s.Get(t, "/vehicles/models?year=2018&make=A+%26+O")).Models, []string{"Roadster"})
-	assertEqual(t, apitest.Decode[api.ModelList](t, s.Get(t, "/vehicles/models?year=2018&make=Toyota")).Models, []string{})
+	assert.Equal(t, apitest.Decode[api.YearList](t, s.Get(t, "/vehicles/years")).Years[0], time.Now().Year()+1)
+	assert.Equal(t, apitest.Decode[api.MakeList](t, s.Get(t, "/vehicles/makes?year=2018")).Makes, []string{"A & O", "Toyota"})
+	assert.Equal(t, apitest.Decode[api.ModelList](t, s.Get(t, "/vehicles/models?year=2018&make=A+%26+O")).Models, []string{"Roadster"})
+	assert.Equal(t, apitest.Decode[api.ModelList](t, s.Get(t, "/vehicles/models?year=2018&make=Toyota")).Models, []string{})
 }
 
 func TestTrimsFollowTheFitmentRules(t *testing.T) {
 	s := startServer(t)
 	const path = "/vehicles/trims?year=2018&make=ford&model=F150"
-	assertEqual(t, apitest.Decode[api.TrimList](t, s.Get(t, path)).Trims, []string{})
+	assert.Equal(t, apitest.Decode[api.TrimList](t, s.Get(t, path)).Trims, []string{})
 
 	s.applyBatch(t, catalog.Records{
 		ClipStyles: []catalog.ClipStyle{{Code: "MC", Name: "MC style"}},
@@ -71,13 +68,13 @@ func TestTrimsFollowTheFitmentRules(t *testing.T) {
 			{Make: "Ford", Model: "F-150", YearFrom: 2021, YearTo: 2023, Trim: "Tremor", RimType: catalog.RimAlloy, ClipStyleCode: "MC"},
 		},
 	})
-	assertEqual(t, apitest.Decode[api.TrimList](t, s.Get(t, path)).Trims, []string{"Raptor"})
+	assert.Equal(t, apitest.Decode[api.TrimList](t, s.Get(t, path)).Trims, []string{"Raptor"})
 }
 
 func TestDecodeReturnsTheVehicleUncached(t *testing.T) {
 	response := startServer(t).decodeVIN(t, knownVIN)
-	assertEqual(t, apitest.Decode[api.DecodedVehicle](t, response), api.DecodedVehicle{Year: 2018, Make: "Toyota", Model: "Camry", Trim: "LE/SE"})
-	assertEqual(t, response.Header.Get("Cache-Control"), "no-store")
+	assert.Equal(t, apitest.Decode[api.DecodedVehicle](t, response), api.DecodedVehicle{Year: 2018, Make: "Toyota", Model: "Camry", Trim: "LE/SE"})
+	assert.Equal(t, response.Header.Get("Cache-Control"), "no-store")
 }
 
 func TestEachProviderOutcomeHasItsStatusAndCode(t *testing.T) {
@@ -111,11 +108,16 @@ func TestInvalidLookupsAreRefused(t *testing.T) {
 func TestLookupLimitAppliesToOneClientAndNotToTheCatalog(t *testing.T) {
 	s := startServer(t)
 	for range lookupsPerMinute {
-		assertEqual(t, s.Get(t, "/vehicles/years").Status, http.StatusOK)
+		assert.Equal(t, s.Get(t, "/vehicles/years").Status, http.StatusOK)
 	}
-	refused := s.decodeVIN(t, knownVIN)
+	// The window slides, so a few more lookups can be allowed if a minute ended during the loop.
+	var refused apitest.Response
+	apitest.WaitForValue(t, http.StatusTooManyRequests, func() int {
+		refused = s.decodeVIN(t, knownVIN)
+		return refused.Status
+	})
 	apitest.AssertError(t, refused, http.StatusTooManyRequests, api.ErrorCodeQuotaExceeded)
-	assertEqual(t, refused.Header.Get("Retry-After"), "60")
-	assertEqual(t, s.Get(t, "/vehicles/years", "X-Forwarded-For", "192.0.2.7").Status, http.StatusOK)
-	assertEqual(t, s.Get(t, "/catalog").Status, http.StatusOK)
+	assert.Equal(t, refused.Header.Get("Retry-After"), "60")
+	assert.Equal(t, s.Get(t, "/vehicles/years", "X-Forwarded-For", "192.0.2.7").Status, http.StatusOK)
+	assert.Equal(t, s.Get(t, "/catalog").Status, http.StatusOK)
 }

@@ -35,7 +35,7 @@ func (g *providerGate) call(ctx context.Context, request func(context.Context) e
 
 	err := request(ctx)
 	g.updateBackoff(err)
-	if err == nil || errors.Is(err, ErrVINNotRecognised) {
+	if isAnswer(err) {
 		return err
 	}
 	g.logger.WarnContext(ctx, "vehicle provider call failed", "error", err)
@@ -47,6 +47,11 @@ func (g *providerGate) call(ctx context.Context, request func(context.Context) e
 	default:
 		return fmt.Errorf("%w: %w", ErrProviderFailure, err)
 	}
+}
+
+// isAnswer reports whether a call that returned err was accepted and processed by the provider.
+func isAnswer(err error) bool {
+	return err == nil || errors.Is(err, ErrVINNotRecognised)
 }
 
 func (g *providerGate) isSuspended() bool {
@@ -64,7 +69,7 @@ func (g *providerGate) updateBackoff(err error) {
 	case errors.Is(err, ErrQuotaExceeded):
 		g.backoff = min(max(2*g.backoff, initialBackoff), maxBackoff)
 		g.resumeAt = time.Now().Add(g.backoff)
-	case err == nil:
+	case isAnswer(err):
 		g.backoff = 0
 	}
 }

@@ -11,8 +11,7 @@ import (
 	"testing/synctest"
 	"time"
 
-	"github.com/google/go-cmp/cmp"
-
+	"rimwise/server/internal/testutil/assert"
 	"rimwise/server/internal/vehicle"
 )
 
@@ -77,9 +76,10 @@ func (p *fakeProvider) DecodeVIN(ctx context.Context, vin string) (vehicle.Vehic
 
 type fixture struct {
 	*vehicle.Service
-	provider  *fakeProvider
-	ruleTrims []string
-	logOutput bytes.Buffer
+	provider          *fakeProvider
+	ruleTrims         []string
+	isDatabaseStalled bool
+	logOutput         bytes.Buffer
 }
 
 // runWithFixture runs test on a fake clock.
@@ -88,11 +88,26 @@ func runWithFixture(t *testing.T, test func(t *testing.T, f *fixture)) {
 		f := &fixture{provider: &fakeProvider{makes: []vehicle.Make{
 			{ID: "2", Name: "Mercedes-Benz"}, {ID: "1", Name: "Honda"}, {ID: "1", Name: "Honda"}, {ID: "3", Name: "MINI"},
 		}}}
-		listRuleTrims := func(context.Context, int, string, string) ([]string, error) { return f.ruleTrims, nil }
-		f.Service = vehicle.NewService(f.provider, listRuleTrims, slog.New(slog.NewTextHandler(&f.logOutput, nil)))
+		f.useProvider(f.provider)
 		test(t, f)
 		time.Sleep(time.Minute) // Background fetches must end before the test does.
 	})
+}
+
+func (f *fixture) useProvider(provider vehicle.Provider) {
+	f.Service = vehicle.NewService(provider, f.listRuleTrims, slog.New(slog.NewTextHandler(&f.logOutput, nil)))
+}
+
+// useProviderWithoutTrims hides the methods of f.provider that vehicle.Provider does not declare.
+func (f *fixture) useProviderWithoutTrims() {
+	f.useProvider(struct{ vehicle.Provider }{f.provider})
+}
+
+func (f *fixture) listRuleTrims(ctx context.Context, _ int, _, _ string) ([]string, error) {
+	if f.isDatabaseStalled {
+		<-ctx.Done()
+	}
+	return f.ruleTrims, ctx.Err()
 }
 
 func (f *fixture) setFailure(err error) {
@@ -102,21 +117,7 @@ func (f *fixture) setFailure(err error) {
 func (f *fixture) assertCallCount(t *testing.T, expected int) {
 	t.Helper()
 	synctest.Wait()
-	f.provider.update(func() { assertEqual(t, f.provider.callCount, expected) })
-}
-
-func assertEqual[T any](t *testing.T, actual, expected T) {
-	t.Helper()
-	if diff := cmp.Diff(expected, actual); diff != "" {
-		t.Errorf("(-expected +actual):\n%s", diff)
-	}
-}
-
-func assertErrorIs(t *testing.T, actual, expected error) {
-	t.Helper()
-	if !errors.Is(actual, expected) {
-		t.Errorf("actual error %v, expected %v", actual, expected)
-	}
+	f.provider.update(func() { assert.Equal(t, f.provider.callCount, expected) })
 }
 
 func getError[T any](_ T, err error) error { return err }

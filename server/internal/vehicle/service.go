@@ -104,13 +104,15 @@ func (s *Service) ListTrims(ctx context.Context, year int, makeName, model strin
 	if err := cmp.Or(validateYear(year), validateName("make", makeName), validateName("model", model)); err != nil {
 		return nil, err
 	}
+	// One timeout covers the database query and the provider call.
+	ctx, cancel := context.WithTimeoutCause(ctx, lookupTimeout, ErrProviderTimeout)
+	defer cancel()
+
 	ruleTrims, err := s.listRuleTrims(ctx, year, makeName, model)
 	if err != nil {
 		return nil, fmt.Errorf("list trims of fitment rules: %w", err)
 	}
-	providerTrims, err := s.trims.get(ctx, buildCacheKey(year, makeName, model), func(ctx context.Context) ([]string, error) {
-		return s.provider.ListTrims(ctx, year, makeName, model)
-	})
+	providerTrims, err := s.loadProviderTrims(ctx, year, makeName, model)
 	// The trims of rules are the ones that change a fitment result, so they are useful without the provider's.
 	if err != nil && len(ruleTrims) == 0 {
 		return nil, err
@@ -139,6 +141,16 @@ func (s *Service) loadMakes(ctx context.Context, year int) ([]Make, error) {
 			return nil, errors.New("the list of makes is empty")
 		}
 		return makes, err
+	})
+}
+
+func (s *Service) loadProviderTrims(ctx context.Context, year int, makeName, model string) ([]string, error) {
+	trimProvider, hasTrims := s.provider.(TrimProvider)
+	if !hasTrims {
+		return nil, nil
+	}
+	return s.trims.get(ctx, buildCacheKey(year, makeName, model), func(ctx context.Context) ([]string, error) {
+		return trimProvider.ListTrims(ctx, year, makeName, model)
 	})
 }
 

@@ -1,45 +1,47 @@
 package vehicle_test
 
 import (
+	"context"
 	"strings"
 	"testing"
 	"time"
 
+	"rimwise/server/internal/testutil/assert"
 	"rimwise/server/internal/vehicle"
 )
 
 func TestYearsRunFromNextYearBackTo1995(t *testing.T) {
 	runWithFixture(t, func(t *testing.T, f *fixture) {
 		time.Sleep(48 * time.Hour) // The local date is then in 2000 in every time zone.
-		assertEqual(t, f.ListYears(), []int{2001, 2000, 1999, 1998, 1997, 1996, 1995})
+		assert.Equal(t, f.ListYears(), []int{2001, 2000, 1999, 1998, 1997, 1996, 1995})
 	})
 }
 
 func TestMakesAreUniqueAndSortedIgnoringCase(t *testing.T) {
 	runWithFixture(t, func(t *testing.T, f *fixture) {
 		actual, _ := f.ListMakes(t.Context(), modelYear)
-		assertEqual(t, actual, []string{"Honda", "Mercedes-Benz", "MINI"})
+		assert.Equal(t, actual, []string{"Honda", "Mercedes-Benz", "MINI"})
 	})
 }
 
 func TestModelsKeepOneSpellingOfEachName(t *testing.T) {
 	runWithFixture(t, func(t *testing.T, f *fixture) {
 		actual, _ := f.ListModels(t.Context(), modelYear, "Honda")
-		assertEqual(t, actual, []string{"Accord", "Civic", "CR-V"})
+		assert.Equal(t, actual, []string{"Accord", "Civic", "CR-V"})
 	})
 }
 
 func TestMakeMatchesIgnoringCaseSpacesAndHyphens(t *testing.T) {
 	runWithFixture(t, func(t *testing.T, f *fixture) {
 		actual, _ := f.ListModels(t.Context(), modelYear, "mercedes benz")
-		assertEqual(t, actual, []string{"SLK"})
+		assert.Equal(t, actual, []string{"SLK"})
 	})
 }
 
 func TestUnknownMakeHasNoModelsAndCostsNoModelRequest(t *testing.T) {
 	runWithFixture(t, func(t *testing.T, f *fixture) {
 		actual, _ := f.ListModels(t.Context(), modelYear, "Hond")
-		assertEqual(t, actual, []string{})
+		assert.Equal(t, actual, []string{})
 		f.assertCallCount(t, 1)
 	})
 }
@@ -48,7 +50,7 @@ func TestTrimsIncludeThoseOfRulesInTheRulesSpelling(t *testing.T) {
 	runWithFixture(t, func(t *testing.T, f *fixture) {
 		f.ruleTrims = []string{"Touring", "Sport"}
 		actual, _ := f.ListTrims(t.Context(), modelYear, "Honda", "Accord")
-		assertEqual(t, actual, []string{"LX", "Sport", "Touring"})
+		assert.Equal(t, actual, []string{"LX", "Sport", "Touring"})
 	})
 }
 
@@ -57,7 +59,7 @@ func TestTrimsOfRulesAreServedWhenTheProviderFails(t *testing.T) {
 		f.ruleTrims = []string{"Sport"}
 		f.setFailure(errConnectionRefused)
 		actual, _ := f.ListTrims(t.Context(), modelYear, "Honda", "Accord")
-		assertEqual(t, actual, []string{"Sport"})
+		assert.Equal(t, actual, []string{"Sport"})
 	})
 }
 
@@ -76,7 +78,7 @@ func TestInvalidInputNeverReachesTheProvider(t *testing.T) {
 			getError(f.DecodeVIN(ctx, "O"+sampleVIN[1:])),
 			getError(f.DecodeVIN(ctx, "../../../../admin")),
 		} {
-			assertErrorIs(t, err, vehicle.ErrInvalidInput)
+			assert.ErrorIs(t, err, vehicle.ErrInvalidInput)
 		}
 		f.assertCallCount(t, 0)
 	})
@@ -86,7 +88,7 @@ func TestProviderFailureIsLoggedWithoutTheVIN(t *testing.T) {
 	runWithFixture(t, func(t *testing.T, f *fixture) {
 		f.setFailure(errConnectionRefused)
 		_, err := f.DecodeVIN(t.Context(), sampleVIN)
-		assertErrorIs(t, err, vehicle.ErrProviderFailure)
+		assert.ErrorIs(t, err, vehicle.ErrProviderFailure)
 		if actual := f.logOutput.String(); !strings.Contains(actual, "connection refused") || strings.Contains(actual+err.Error(), sampleVIN) {
 			t.Errorf("actual log %q and error %q, expected the cause without the VIN", actual, err)
 		}
@@ -96,13 +98,20 @@ func TestProviderFailureIsLoggedWithoutTheVIN(t *testing.T) {
 func TestSlowProviderTimesOutBeforeTheAppDoes(t *testing.T) {
 	runWithFixture(t, func(t *testing.T, f *fixture) {
 		f.provider.latency = 9 * time.Second
-		assertErrorIs(t, getError(f.DecodeVIN(t.Context(), sampleVIN)), vehicle.ErrProviderTimeout)
+		assert.ErrorIs(t, getError(f.DecodeVIN(t.Context(), sampleVIN)), vehicle.ErrProviderTimeout)
 	})
 }
 
 func TestOneTimeoutCoversBothRequestsOfAModelLookup(t *testing.T) {
 	runWithFixture(t, func(t *testing.T, f *fixture) {
 		f.provider.latency = 5 * time.Second
-		assertErrorIs(t, getError(f.ListModels(t.Context(), modelYear, "Honda")), vehicle.ErrProviderTimeout)
+		assert.ErrorIs(t, getError(f.ListModels(t.Context(), modelYear, "Honda")), vehicle.ErrProviderTimeout)
+	})
+}
+
+func TestStalledDatabaseTimesOutATrimLookup(t *testing.T) {
+	runWithFixture(t, func(t *testing.T, f *fixture) {
+		f.isDatabaseStalled = true
+		assert.ErrorIs(t, getError(f.ListTrims(t.Context(), modelYear, "Honda", "Accord")), context.DeadlineExceeded)
 	})
 }

@@ -35,7 +35,11 @@ type Make struct {
 type Provider interface {
 	ListMakes(ctx context.Context, year int) ([]Make, error)
 	ListModels(ctx context.Context, year int, vehicleMake Make) ([]string, error)
-	ListTrims(ctx context.Context, year int, makeName, model string) ([]string, error)
 	// DecodeVIN returns ErrVINNotRecognised unless year, make and model are all known.
 	DecodeVIN(ctx context.Context, vin string) (Vehicle, error)
+}
+
+// TrimProvider is implemented by a Provider whose service also lists trims.
+type TrimProvider interface {
+	ListTrims(ctx context.Context, year int, makeName, model string) ([]string, error)
 }

@@ -75,11 +75,6 @@ func (c *Client) ListModels(ctx context.Context, year int, vehicleMake vehicle.M
 	return models, nil
 }
 
-// ListTrims returns no trims, because vPIC has no such list.
-func (c *Client) ListTrims(context.Context, int, string, string) ([]string, error) {
-	return nil, nil
-}
-
 // DecodeVIN ignores vPIC's ErrorCode values, which also accompany usable vehicles, for example on a wrong check digit.
 func (c *Client) DecodeVIN(ctx context.Context, vin string) (vehicle.Vehicle, error) {
 	type decodeRow struct {

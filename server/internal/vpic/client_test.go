@@ -7,8 +7,7 @@ import (
 	"path/filepath"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
-
+	"rimwise/server/internal/testutil/assert"
 	"rimwise/server/internal/vehicle"
 )
 
@@ -39,22 +38,13 @@ func newClientWithFixtures(t *testing.T, fixturesByPath map[string]string) *Clie
 	})
 }
 
-func assertResult[T any](t *testing.T, actual T, err error, expected T) {
-	t.Helper()
-	if err != nil {
-		t.Fatal(err)
-	}
-	if diff := cmp.Diff(expected, actual); diff != "" {
-		t.Errorf("(-expected +actual):\n%s", diff)
-	}
-}
-
 func TestMakesCoverPassengerVehiclesAndTrucks(t *testing.T) {
 	actual, err := newClientWithFixtures(t, map[string]string{
 		"GetMakesForVehicleType/passenger": "makes_passenger.json",
 		"GetMakesForVehicleType/truck":     "makes_truck.json",
 	}).ListMakes(t.Context(), 2018)
-	assertResult(t, actual, err, []vehicle.Make{honda, honda, {ID: "12", Name: "Jeep"}, {ID: "13", Name: "BMW"}, {ID: "14", Name: "Ram"}})
+	assert.NoError(t, err)
+	assert.Equal(t, actual, []vehicle.Make{honda, honda, {ID: "12", Name: "Jeep"}, {ID: "13", Name: "BMW"}, {ID: "14", Name: "Ram"}})
 }
 
 func TestModelsAreQueriedByMakeIDAndVehicleType(t *testing.T) {
@@ -62,7 +52,8 @@ func TestModelsAreQueriedByMakeIDAndVehicleType(t *testing.T) {
 		modelsPath + "passenger": "models_passenger.json",
 		modelsPath + "truck":     "models_truck.json",
 	}).ListModels(t.Context(), 2018, honda)
-	assertResult(t, actual, err, []string{"Accord", "CR-V", "Ridgeline"})
+	assert.NoError(t, err)
+	assert.Equal(t, actual, []string{"Accord", "CR-V", "Ridgeline"})
 }
 
 func TestEmptyModelListIsAnAnswer(t *testing.T) {
@@ -70,7 +61,8 @@ func TestEmptyModelListIsAnAnswer(t *testing.T) {
 		modelsPath + "passenger": "empty.json",
 		modelsPath + "truck":     "empty.json",
 	}).ListModels(t.Context(), 2018, honda)
-	assertResult(t, actual, err, []string{})
+	assert.NoError(t, err)
+	assert.Equal(t, actual, []string{})
 }
 
 func TestFailureWithStatus200IsNotAnAnswer(t *testing.T) {
@@ -93,12 +85,14 @@ func TestFailureWithStatus200IsNotAnAnswer(t *testing.T) {
 
 func TestDecodeSucceedsDespiteErrorCodes(t *testing.T) {
 	actual, err := newClientWithFixtures(t, map[string]string{decodePath: "decode_wrong_check_digit.json"}).DecodeVIN(t.Context(), sampleVIN)
-	assertResult(t, actual, err, vehicle.Vehicle{Year: 2017, Make: "Toyota", Model: "Camry", Trim: "LE/SE"})
+	assert.NoError(t, err)
+	assert.Equal(t, actual, vehicle.Vehicle{Year: 2017, Make: "Toyota", Model: "Camry", Trim: "LE/SE"})
 }
 
 func TestSeriesIsNotATrim(t *testing.T) {
 	actual, err := newClientWithFixtures(t, map[string]string{decodePath: "decode_series_only.json"}).DecodeVIN(t.Context(), sampleVIN)
-	assertResult(t, actual, err, vehicle.Vehicle{Year: 2014, Make: "BMW", Model: "535i"})
+	assert.NoError(t, err)
+	assert.Equal(t, actual, vehicle.Vehicle{Year: 2014, Make: "BMW", Model: "535i"})
 }
 
 func TestDecodeWithoutAModelIsNotRecognised(t *testing.T) {
@@ -124,6 +118,6 @@ func TestMakeNamesTakeTheirUsualCasing(t *testing.T) {
 		"MERCEDES-BENZ": "Mercedes-Benz", "LAND ROVER ": "Land Rover", "AM GENERAL": "AM General", "CITROËN": "Citroën",
 		"SAM'S RODS & KITS / LLC": "Sam's Rods & Kits / LLC", "": "",
 	} {
-		assertResult(t, formatMakeName(input), nil, expected)
+		assert.Equal(t, formatMakeName(input), expected)
 	}
 }
