@@ -1,6 +1,7 @@
 package console
 
 import (
+	"fmt"
 	"errors"
 	"net/http"
 	"net/url"
@@ -81,7 +82,12 @@ func TestDeactivatedColleagueIsSignedOutAndCanBeReactivated(t *testing.T) {
 }
 
 func TestDeactivatingTheLastActiveEditorIsRefused(t *testing.T) {
-	page := startServer(t).signIn().post("/editors/1/deactivate", nil)
+	server := startServer(t)
+	client := server.signIn()
+	editors, err := server.Accounts.ListEditors(t.Context())
+	assert.NoError(t, err)
+
+	page := client.post(fmt.Sprintf("/editors/%d/deactivate", editors[0].ID), nil)
 
 	assert.Equal(t, page.Status, http.StatusConflict)
 	assert.Contains(t, page.getText("[role=alert]"), "last active editor")

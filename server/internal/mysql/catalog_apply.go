@@ -34,7 +34,7 @@ func (store *CatalogStore) ApplyBatch(
 		return catalog.BatchResult{}, err
 	}
 	txOptions := &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: options.DryRun}
-	return runCatalogTransaction(ctx, store.db, txOptions, func(tx *sqlx.Tx) (catalog.BatchResult, error) {
+	return runInTransaction(ctx, store.db, txOptions, func(tx *sqlx.Tx) (catalog.BatchResult, error) {
 		return applyBatch(ctx, tx, batch, options)
 	})
 }

@@ -15,6 +15,7 @@ import (
 	"rimwise/server/internal/catalog"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func buildManyRules(count int) []catalog.FitmentRule {
@@ -28,9 +29,9 @@ func buildManyRules(count int) []catalog.FitmentRule {
 func readSampleCatalog(t *testing.T) catalog.Records {
 	t.Helper()
 	content, err := os.ReadFile("../../../dev/catalog.json")
-	failOnError(t, err)
+	assert.NoError(t, err)
 	var records catalog.Records
-	failOnError(t, json.Unmarshal(content, &records))
+	assert.NoError(t, json.Unmarshal(content, &records))
 	return records
 }
 
@@ -61,7 +62,7 @@ func TestEveryFieldIsStored(t *testing.T) {
 
 	actual := readSnapshot(t, store).Records
 	article, err := store.GetArticle(t.Context(), "a1")
-	failOnError(t, err)
+	assert.NoError(t, err)
 	actual.Articles = []catalog.Article{article}
 	assertNoDiff(t, actual, expected, ignoreStoreFields)
 }
@@ -106,11 +107,11 @@ func TestBatchRecordsOneRevision(t *testing.T) {
 	t.Parallel()
 	store := createCatalogStore(t, catalog.Records{})
 
-	result := saveRecords(t, store, withProducts(buildProduct("p1", "FN"), buildProduct("p2", "FN")),
+	result := saveRecords(t, store, buildProductRecords(buildProduct("p1", "FN"), buildProduct("p2", "FN")),
 		catalog.Deletion{Kind: catalog.KindClipStyle, ID: "MC"})
 
 	revisions, err := store.ListRevisions(t.Context(), catalog.PageQuery{Limit: 1})
-	failOnError(t, err)
+	assert.NoError(t, err)
 	expected := catalog.Page[catalog.Revision]{TotalCount: 3, Items: []catalog.Revision{{
 		Version: catalog.Version{Number: 3, RevisionID: result.Version.RevisionID},
 		Editor:  testEditor,
@@ -121,13 +122,13 @@ func TestBatchRecordsOneRevision(t *testing.T) {
 
 func TestDryRunClassifiesWithoutWriting(t *testing.T) {
 	t.Parallel()
-	store := createCatalogStore(t, withProducts(buildProduct("same", "FN"), buildProduct("edited", "FN")))
+	store := createCatalogStore(t, buildProductRecords(buildProduct("same", "FN"), buildProduct("edited", "FN")))
 	before := readSnapshot(t, store)
-	upserts := withProducts(buildProduct("same", "FN"), buildProduct("edited", "MC"), buildProduct("new", "FN"))
+	upserts := buildProductRecords(buildProduct("same", "FN"), buildProduct("edited", "MC"), buildProduct("new", "FN"))
 
 	result, err := store.ApplyBatch(t.Context(), catalog.Batch{Upserts: upserts}, catalog.ApplyOptions{DryRun: true})
 
-	failOnError(t, err)
+	assert.NoError(t, err)
 	assertNoDiff(t, result.Outcomes[catalog.KindProduct], []catalog.Outcome{
 		{ID: "same", Status: catalog.StatusUnchanged},
 		{ID: "edited", Status: catalog.StatusChanged},
@@ -141,7 +142,7 @@ func TestOneInvalidRecordFailsTheWholeBatch(t *testing.T) {
 	store := createCatalogStore(t, catalog.Records{})
 	before := readSnapshot(t, store)
 
-	_, err := tryBatch(t, store, withProducts(buildProduct("valid", "FN"), buildProduct("invalid", "XX")))
+	_, err := tryBatch(t, store, buildProductRecords(buildProduct("valid", "FN"), buildProduct("invalid", "XX")))
 
 	if _, ok := errors.AsType[*catalog.ValidationError](err); !ok {
 		t.Fatalf("actual error %v, expected a ValidationError", err)
@@ -156,12 +157,12 @@ func TestBatchCancelledWhileWritingLeavesNothing(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	defer cancel()
 
-	_, err := store.ApplyBatch(ctx, catalog.Batch{Upserts: withRules(buildManyRules(1500)...)},
+	_, err := store.ApplyBatch(ctx, catalog.Batch{Upserts: buildRuleRecords(buildManyRules(1500)...)},
 		catalog.ApplyOptions{OnProgress: func(int, int) { cancel() }})
 
-	assertErrorIs(t, err, context.Canceled)
+	assert.ErrorIs(t, err, context.Canceled)
 	assertNoDiff(t, readSnapshot(t, store), before)
-	assertNoDiff(t, saveRecords(t, store, withProducts(buildProduct("p1", "FN"))).Version.Number, before.Version.Number+1)
+	assertNoDiff(t, saveRecords(t, store, buildProductRecords(buildProduct("p1", "FN"))).Version.Number, before.Version.Number+1)
 }
 
 func TestProgressCountsWrittenRecords(t *testing.T) {
@@ -169,21 +170,21 @@ func TestProgressCountsWrittenRecords(t *testing.T) {
 	store := createCatalogStore(t, catalog.Records{})
 	var actual [][2]int
 
-	_, err := store.ApplyBatch(t.Context(), catalog.Batch{Upserts: withRules(buildManyRules(2100)...)}, catalog.ApplyOptions{
+	_, err := store.ApplyBatch(t.Context(), catalog.Batch{Upserts: buildRuleRecords(buildManyRules(2100)...)}, catalog.ApplyOptions{
 		OnProgress: func(writtenCount, totalCount int) { actual = append(actual, [2]int{writtenCount, totalCount}) },
 	})
 
-	failOnError(t, err)
+	assert.NoError(t, err)
 	assertNoDiff(t, actual, [][2]int{{1000, 2100}, {2000, 2100}, {2100, 2100}})
 }
 
 func TestProductsCanSwapPartNumbersAndBarcodes(t *testing.T) {
 	t.Parallel()
-	store := createCatalogStore(t, withProducts(buildProduct("p1", "FN", "ONE"), buildProduct("p2", "FN", "TWO")))
+	store := createCatalogStore(t, buildProductRecords(buildProduct("p1", "FN", "ONE"), buildProduct("p2", "FN", "TWO")))
 	first, second := buildProduct("p1", "FN", "TWO"), buildProduct("p2", "FN", "ONE")
 	first.PartNumber, second.PartNumber = second.PartNumber, first.PartNumber
 
-	saveRecords(t, store, withProducts(first, second))
+	saveRecords(t, store, buildProductRecords(first, second))
 
 	assertNoDiff(t, readSnapshot(t, store).Records.Products, []catalog.Product{first, second}, ignoreStoreFields)
 }
@@ -211,12 +212,12 @@ func TestOneBatchCanReplaceRecordsThatAreInUse(t *testing.T) {
 
 func TestSecondEditorIsToldWhoChangedTheRecord(t *testing.T) {
 	t.Parallel()
-	store := createCatalogStore(t, withProducts(buildProduct("p1", "FN")))
+	store := createCatalogStore(t, buildProductRecords(buildProduct("p1", "FN")))
 	first, second := getProduct(t, store, "p1"), getProduct(t, store, "p1")
 	first.Name, second.Name = "First", "Second"
-	saveRecords(t, store, withProducts(first))
+	saveRecords(t, store, buildProductRecords(first))
 
-	_, err := tryBatch(t, store, withProducts(second))
+	_, err := tryBatch(t, store, buildProductRecords(second))
 
 	stored := getProduct(t, store, "p1")
 	actual, _ := errors.AsType[*catalog.ConflictError](err)
@@ -228,11 +229,11 @@ func TestSecondEditorIsToldWhoChangedTheRecord(t *testing.T) {
 
 func TestSecondEditorIsToldWhoDeletedTheRecord(t *testing.T) {
 	t.Parallel()
-	store := createCatalogStore(t, withProducts(buildProduct("p1", "FN")))
+	store := createCatalogStore(t, buildProductRecords(buildProduct("p1", "FN")))
 	loaded := getProduct(t, store, "p1")
 	saveRecords(t, store, catalog.Records{}, catalog.Deletion{Kind: catalog.KindProduct, ID: "p1"})
 
-	_, err := tryBatch(t, store, withProducts(loaded))
+	_, err := tryBatch(t, store, buildProductRecords(loaded))
 
 	actual, _ := errors.AsType[*catalog.ConflictError](err)
 	expected := &catalog.ConflictError{Kind: catalog.KindProduct, ID: "p1", IsDeleted: true, Editor: testEditor}
@@ -242,13 +243,13 @@ func TestSecondEditorIsToldWhoDeletedTheRecord(t *testing.T) {
 func TestRequiredVersionRejectsABatchAfterAnyOtherChange(t *testing.T) {
 	t.Parallel()
 	store := createCatalogStore(t, catalog.Records{})
-	batch := catalog.Batch{Upserts: withProducts(buildProduct("p1", "FN")), RequiredVersion: getVersion(t, store)}
+	batch := catalog.Batch{Upserts: buildProductRecords(buildProduct("p1", "FN")), RequiredVersion: getVersion(t, store)}
 	_, err := store.ApplyBatch(t.Context(), batch, catalog.ApplyOptions{})
-	failOnError(t, err)
+	assert.NoError(t, err)
 
 	_, err = store.ApplyBatch(t.Context(), batch, catalog.ApplyOptions{})
 
-	assertErrorIs(t, err, catalog.ErrCatalogChanged)
+	assert.ErrorIs(t, err, catalog.ErrCatalogChanged)
 }
 
 func TestOnlyOneOfConcurrentContradictoryRulesIsSaved(t *testing.T) {
@@ -259,7 +260,7 @@ func TestOnlyOneOfConcurrentContradictoryRulesIsSaved(t *testing.T) {
 	var writers sync.WaitGroup
 	for _, code := range codes {
 		writers.Go(func() {
-			_, err := tryBatch(t, store, withRules(buildRule("", "Accord", code)))
+			_, err := tryBatch(t, store, buildRuleRecords(buildRule("", "Accord", code)))
 			if _, isInvalid := errors.AsType[*catalog.ValidationError](err); err != nil && !isInvalid {
 				t.Errorf("unexpected error: %v", err)
 			}

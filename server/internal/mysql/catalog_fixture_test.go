@@ -12,6 +12,7 @@ import (
 	"rimwise/server/internal/catalog"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const testEditor = "editor@example.com"
@@ -46,11 +47,11 @@ func buildClipStyles(codes ...string) []catalog.ClipStyle {
 	return styles
 }
 
-func withProducts(products ...catalog.Product) catalog.Records {
+func buildProductRecords(products ...catalog.Product) catalog.Records {
 	return catalog.Records{Products: products}
 }
 
-func withRules(rules ...catalog.FitmentRule) catalog.Records {
+func buildRuleRecords(rules ...catalog.FitmentRule) catalog.Records {
 	return catalog.Records{FitmentRules: rules}
 }
 
@@ -71,7 +72,7 @@ func tryBatch(t testing.TB, store *mysql.CatalogStore, upserts catalog.Records, 
 func saveRecords(t testing.TB, store *mysql.CatalogStore, upserts catalog.Records, deletions ...catalog.Deletion) catalog.BatchResult {
 	t.Helper()
 	result, err := tryBatch(t, store, upserts, deletions...)
-	failOnError(t, err)
+	assert.NoError(t, err)
 	return result
 }
 
@@ -118,7 +119,7 @@ func collectRecords[T any](sequence iter.Seq2[T, error], records *[]T) error {
 func readChanges(t testing.TB, store *mysql.CatalogStore, since catalog.Version) syncResponse {
 	t.Helper()
 	response, err := fetchChanges(t.Context(), store, since)
-	failOnError(t, err)
+	assert.NoError(t, err)
 	return response
 }
 
@@ -130,31 +131,18 @@ func readSnapshot(t testing.TB, store *mysql.CatalogStore) syncResponse {
 func getVersion(t testing.TB, store *mysql.CatalogStore) catalog.Version {
 	t.Helper()
 	version, err := store.GetVersion(t.Context())
-	failOnError(t, err)
+	assert.NoError(t, err)
 	return version
 }
 
 func getProduct(t testing.TB, store *mysql.CatalogStore, id string) catalog.Product {
 	t.Helper()
 	product, err := store.GetProduct(t.Context(), id)
-	failOnError(t, err)
+	assert.NoError(t, err)
 	return product
 }
 
-func failOnError(t testing.TB, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatalf("unexpected error: %v", err)
-	}
-}
-
-func assertErrorIs(t testing.TB, actual, expected error) {
-	t.Helper()
-	if !errors.Is(actual, expected) {
-		t.Fatalf("actual error %v, expected %v", actual, expected)
-	}
-}
-
+// assertNoDiff stops the test on a difference, and treats nil and empty slices as equal.
 func assertNoDiff[T any](t testing.TB, actual, expected T, options ...cmp.Option) {
 	t.Helper()
 	if diff := cmp.Diff(expected, actual, append(options, cmpopts.EquateEmpty())...); diff != "" {

@@ -4,11 +4,12 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func assertPageIDs[T catalog.Record](t *testing.T, page catalog.Page[T], err error, expected []string) {
 	t.Helper()
-	failOnError(t, err)
+	assert.NoError(t, err)
 	assertNoDiff(t, catalog.CollectIDs(page.Items), expected)
 	assertNoDiff(t, page.TotalCount, len(expected))
 }
@@ -23,7 +24,7 @@ func TestListProducts(t *testing.T) {
 	tape.Name, tape.Category, tape.Line, tape.ImageURL = "Tape 100% steel", catalog.CategoryAdhesive, catalog.LineB, "/images/t"
 	inactive := buildProduct("old", "MC")
 	inactive.Active = false
-	store := createCatalogStore(t, withProducts(tape, inactive, buildProduct("clip125", "FN", "040000000129")))
+	store := createCatalogStore(t, buildProductRecords(tape, inactive, buildProduct("clip125", "FN", "040000000129")))
 
 	cases := []struct {
 		name     string
@@ -50,17 +51,17 @@ func TestListProducts(t *testing.T) {
 
 	t.Run("a later page counts all pages", func(t *testing.T) {
 		page, err := store.ListProducts(t.Context(), catalog.ProductQuery{PageQuery: catalog.PageQuery{Offset: 2, Limit: 2}})
-		failOnError(t, err)
+		assert.NoError(t, err)
 		assertNoDiff(t, page, catalog.Page[catalog.Product]{Items: []catalog.Product{tape}, TotalCount: 3}, ignoreStoreFields)
 	})
 	t.Run("found by part number in the requested order", func(t *testing.T) {
 		products, err := store.FindProductsByPartNumber(t.Context(), []string{" pn-TAPE", "unknown", "PN-old", "PN-tape"})
-		failOnError(t, err)
+		assert.NoError(t, err)
 		assertNoDiff(t, catalog.CollectIDs(products), []string{"tape", "old"})
 	})
 	t.Run("found by id in the requested order", func(t *testing.T) {
 		products, err := store.FindProductsByID(t.Context(), []string{"tape", "unknown", "clip125"})
-		failOnError(t, err)
+		assert.NoError(t, err)
 		assertNoDiff(t, catalog.CollectIDs(products), []string{"tape", "clip125"})
 	})
 }
@@ -93,12 +94,12 @@ func TestListKnowledgeAndClipStyles(t *testing.T) {
 	})
 	t.Run("record counts", func(t *testing.T) {
 		counts, err := store.CountRecords(t.Context())
-		failOnError(t, err)
+		assert.NoError(t, err)
 		assertNoDiff(t, counts, catalog.RecordCounts{ClipStyles: 2, Articles: 2, Contacts: 2})
 	})
 	t.Run("an unknown id is not found", func(t *testing.T) {
 		_, err := store.GetContact(t.Context(), "east")
-		assertErrorIs(t, err, catalog.ErrNotFound)
+		assert.ErrorIs(t, err, catalog.ErrNotFound)
 	})
 }
 
@@ -109,7 +110,7 @@ func TestRuleReads(t *testing.T) {
 			ID: id, Make: makeName, Model: model, Trim: trim, YearFrom: yearFrom, YearTo: yearTo, RimType: rimType, ClipStyleCode: "MC",
 		}
 	}
-	store := createCatalogStore(t, withRules(
+	store := createCatalogStore(t, buildRuleRecords(
 		createRule("f150-base", "Ford", "F-150", "", 2015, 2020, catalog.RimAny),
 		createRule("f150-king-alloy", "Ford", "F-150", "King Ranch", 2018, 2020, catalog.RimAlloy),
 		createRule("f150-king-steel", "FORD", "F150", "king-ranch", 2018, 2020, catalog.RimSteel),
@@ -139,12 +140,12 @@ func TestRuleReads(t *testing.T) {
 	}
 	t.Run("rules of a vehicle in any spelling", func(t *testing.T) {
 		rules, err := store.ListVehicleRules(t.Context(), 2020, "ford", "f 150")
-		failOnError(t, err)
+		assert.NoError(t, err)
 		assertNoDiff(t, catalog.CollectIDs(rules), []string{"f150-base", "f150-king-alloy", "f150-king-steel"})
 	})
 	t.Run("trims of a vehicle", func(t *testing.T) {
 		trims, err := store.ListRuleTrims(t.Context(), 2018, "Ford", "F150")
-		failOnError(t, err)
+		assert.NoError(t, err)
 		assertNoDiff(t, trims, []string{"King Ranch"})
 	})
 }
@@ -194,13 +195,13 @@ func TestProductsThatRulesYield(t *testing.T) {
 		t.Run(testCase.name, func(t *testing.T) {
 			rule := testCase.rule
 			rule.ID, rule.Make, rule.Model, rule.YearFrom, rule.YearTo = "r1", "Honda", "Accord", 2018, 2022
-			saveRecords(t, store, withRules(rule))
+			saveRecords(t, store, buildRuleRecords(rule))
 
 			products, err := store.ListRuleProducts(t.Context(), rule, firstPage)
 			assertPageIDs(t, products, err, testCase.expected)
 
 			emptyRules, err := store.ListFitmentRules(t.Context(), catalog.FitmentRuleQuery{PageQuery: firstPage, WithoutProducts: true})
-			failOnError(t, err)
+			assert.NoError(t, err)
 			assertNoDiff(t, emptyRules.TotalCount == 1, len(testCase.expected) == 0)
 		})
 	}

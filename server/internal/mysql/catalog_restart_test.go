@@ -12,9 +12,9 @@ import (
 func TestStoreRecoversFromMySQLCrashingDuringABatch(t *testing.T) {
 	server := testserver.StartMySQL(t)
 	t.Setenv("DATABASE_DSN", server.DSN)
-	store := createCatalogStore(t, withProducts(buildProduct("p1", "FN")))
+	store := createCatalogStore(t, buildProductRecords(buildProduct("p1", "FN")))
 	before := readSnapshot(t, store)
-	batch := catalog.Batch{Upserts: withRules(buildManyRules(2500)...)}
+	batch := catalog.Batch{Upserts: buildRuleRecords(buildManyRules(2500)...)}
 
 	_, err := store.ApplyBatch(t.Context(), batch, catalog.ApplyOptions{OnProgress: func(writtenCount, _ int) {
 		if writtenCount == 2000 {

@@ -13,11 +13,11 @@ import (
 
 	"github.com/google/go-cmp/cmp"
 	"github.com/google/go-cmp/cmp/cmpopts"
-	"github.com/jmoiron/sqlx"
 
 	"rimwise/server/internal/catalog"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const (
@@ -150,22 +150,6 @@ func runWritersAndReplicas(t *testing.T, store *mysql.CatalogStore, seeds *rand.
 	readers.Wait()
 }
 
-// copyDatabase returns a new database with the rows of source, as restoring a backup would.
-func copyDatabase(t *testing.T, source *sqlx.DB) *sqlx.DB {
-	t.Helper()
-	var sourceName string
-	var tableNames []string
-	failOnError(t, source.GetContext(t.Context(), &sourceName, "SELECT DATABASE()"))
-	failOnError(t, source.SelectContext(t.Context(), &tableNames, "SHOW TABLES"))
-	script := "SET foreign_key_checks = 0;"
-	for _, tableName := range tableNames {
-		script += fmt.Sprintf("DELETE FROM %[2]s; INSERT INTO %[2]s SELECT * FROM %[1]s.%[2]s;", sourceName, tableName)
-	}
-	dsn := mysqltest.CreateDatabase(t)
-	execScript(t, dsn, script)
-	return mysqltest.Connect(t, dsn)
-}
-
 func TestAnySequenceOfDeltasEqualsAFreshSnapshot(t *testing.T) {
 	t.Parallel()
 	for seed := range uint64(3) {
@@ -179,7 +163,7 @@ func TestAnySequenceOfDeltasEqualsAFreshSnapshot(t *testing.T) {
 			syncReplicas := func(clients ...*replica) {
 				t.Helper()
 				for _, client := range clients {
-					failOnError(t, client.syncAndVerify(t.Context(), store))
+					assert.NoError(t, client.syncAndVerify(t.Context(), store))
 					assertNoDiff(t, client.version, getVersion(t, store))
 				}
 			}
@@ -187,7 +171,7 @@ func TestAnySequenceOfDeltasEqualsAFreshSnapshot(t *testing.T) {
 
 			runWritersAndReplicas(t, store, seeds, &live, &sinceBackup)
 			syncReplicas(&live, &sinceBackup)
-			backup := copyDatabase(t, db)
+			backup := mysqltest.CopyDatabase(t, db)
 
 			runWritersAndReplicas(t, store, seeds, &live)
 			syncReplicas(&live, &sinceLostHistory)

@@ -6,13 +6,14 @@ import (
 	"testing"
 
 	"rimwise/server/internal/catalog"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestDeltaHoldsOnlyWhatChanged(t *testing.T) {
 	t.Parallel()
-	store := createCatalogStore(t, withProducts(buildProduct("kept", "FN"), buildProduct("edited", "FN"), buildProduct("deleted", "FN")))
+	store := createCatalogStore(t, buildProductRecords(buildProduct("kept", "FN"), buildProduct("edited", "FN"), buildProduct("deleted", "FN")))
 	since := getVersion(t, store)
-	result := saveRecords(t, store, withProducts(buildProduct("kept", "FN"), buildProduct("edited", "MC")),
+	result := saveRecords(t, store, buildProductRecords(buildProduct("kept", "FN"), buildProduct("edited", "MC")),
 		catalog.Deletion{Kind: catalog.KindProduct, ID: "deleted"})
 
 	actual := readChanges(t, store, since)
@@ -44,7 +45,7 @@ func TestOnlyAKnownVersionYieldsADelta(t *testing.T) {
 	t.Parallel()
 	store := createCatalogStore(t, catalog.Records{})
 	known := getVersion(t, store)
-	saveRecords(t, store, withProducts(buildProduct("p1", "FN")))
+	saveRecords(t, store, buildProductRecords(buildProduct("p1", "FN")))
 
 	cases := []struct {
 		name             string
@@ -61,7 +62,7 @@ func TestOnlyAKnownVersionYieldsADelta(t *testing.T) {
 		t.Run(testCase.name, func(t *testing.T) {
 			_, needsSnapshot, err := store.GetSyncState(t.Context(), testCase.since)
 
-			failOnError(t, err)
+			assert.NoError(t, err)
 			assertNoDiff(t, needsSnapshot, testCase.expectedSnapshot)
 			assertNoDiff(t, readChanges(t, store, testCase.since).IsSnapshot, testCase.expectedSnapshot)
 		})
@@ -73,8 +74,8 @@ func TestChangesLargerThanOneChunkAreComplete(t *testing.T) {
 	store := createCatalogStore(t, catalog.Records{})
 	since := getVersion(t, store)
 	rules := buildManyRules(2500)
-	saveRecords(t, store, withRules(rules[1200:]...))
-	saveRecords(t, store, withRules(rules[:1200]...))
+	saveRecords(t, store, buildRuleRecords(rules[1200:]...))
+	saveRecords(t, store, buildRuleRecords(rules[:1200]...))
 
 	ids := catalog.CollectIDs(rules)
 	assertNoDiff(t, catalog.CollectIDs(readSnapshot(t, store).Records.FitmentRules), ids)
@@ -83,17 +84,17 @@ func TestChangesLargerThanOneChunkAreComplete(t *testing.T) {
 
 func TestWriteDuringAReadIsInvisibleToIt(t *testing.T) {
 	t.Parallel()
-	store := createCatalogStore(t, withProducts(buildProduct("p1", "FN", "OLD")))
+	store := createCatalogStore(t, buildProductRecords(buildProduct("p1", "FN", "OLD")))
 	expected := readSnapshot(t, store)
 
 	var actual syncResponse
 	err := store.ReadChanges(t.Context(), catalog.Version{}, func(changes catalog.Changes) (err error) {
-		saveRecords(t, store, withProducts(buildProduct("p1", "MC", "NEW"), buildProduct("p2", "FN")))
+		saveRecords(t, store, buildProductRecords(buildProduct("p1", "MC", "NEW"), buildProduct("p2", "FN")))
 		actual, err = collectChanges(changes)
 		return err
 	})
 
-	failOnError(t, err)
+	assert.NoError(t, err)
 	assertNoDiff(t, actual, expected)
 }
 
@@ -112,7 +113,7 @@ func TestSyncedRecordsEncodeWithoutNullsOrMarkdown(t *testing.T) {
 
 	encoded, err := json.Marshal(readSnapshot(t, store))
 
-	failOnError(t, err)
+	assert.NoError(t, err)
 	for _, forbidden := range []string{"null", "bodyMarkdown", "videoUrl"} {
 		if strings.Contains(string(encoded), forbidden) {
 			t.Errorf("snapshot contains %q: %s", forbidden, encoded)

@@ -5,7 +5,10 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"hash/crc32"
 	"io/fs"
+	"strconv"
+	"time"
 
 	driver "github.com/go-sql-driver/mysql"
 	"github.com/golang-migrate/migrate/v4"
@@ -17,7 +20,10 @@ import (
 	"rimwise/server/migrations"
 )
 
-const errorNumberNoSuchTable = 1146
+const (
+	errorNumberNoSuchTable = 1146
+	migrationLockTimeout   = 6 * time.Hour
+)
 
 // The states in which CheckSchema refuses a database.
 var (
@@ -25,7 +31,8 @@ var (
 	ErrSchemaDirty  = errors.New("database schema is dirty after an interrupted migration")
 )
 
-// Migrate applies the pending migrations to the database that dsn names. Concurrent calls wait for each other.
+// Migrate applies the pending migrations to the database that dsn names. Concurrent calls wait for each other. Like
+// CheckSchema, it accepts a newer schema, so that the previous release can be deployed again.
 func Migrate(ctx context.Context, dsn string) (err error) {
 	config, err := parseDSN(dsn)
 	if err != nil {
@@ -33,17 +40,52 @@ func Migrate(ctx context.Context, dsn string) (err error) {
 	}
 	// golang-migrate requires multiStatements, which the application's pool must not have.
 	config.MultiStatements = true
+	// The connection that holds the lock is idle while the migrations run.
+	config.Params["wait_timeout"] = strconv.Itoa(int(migrationLockTimeout.Seconds()))
 	db, err := openPool(ctx, config)
 	if err != nil {
 		return err
 	}
 	defer func() { err = errors.Join(err, db.Close()) }()
 
+	lockConnection, err := acquireMigrationLock(ctx, db, config.DBName)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, lockConnection.Close()) }()
+	if err := CheckSchema(ctx, db); !errors.Is(err, ErrSchemaBehind) {
+		return err
+	}
+	return applyMigrations(db)
+}
+
+// acquireMigrationLock returns the connection that holds the lock until db closes. golang-migrate's own lock is not
+// used because it gives up after 10 s, which one migration of a large table can exceed.
+func acquireMigrationLock(ctx context.Context, db *sqlx.DB, databaseName string) (*sqlx.Conn, error) {
+	connection, err := db.Connx(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("connect for the migration lock: %w", err)
+	}
+	// Lock names are shared by all databases of a server and have at most 64 characters.
+	lockName := fmt.Sprintf("rimwise_migrate_%08x", crc32.ChecksumIEEE([]byte(databaseName)))
+	var isAcquired bool
+	err = connection.GetContext(ctx, &isAcquired, "SELECT GET_LOCK(?, ?)", lockName, int(migrationLockTimeout.Seconds()))
+	if err == nil && !isAcquired {
+		err = fmt.Errorf("another migration has held it for %s", migrationLockTimeout)
+	}
+	if err != nil {
+		_ = connection.Close()
+		return nil, fmt.Errorf("acquire the migration lock: %w", err)
+	}
+	return connection, nil
+}
+
+func applyMigrations(db *sqlx.DB) (err error) {
 	migrationSource, err := iofs.New(migrations.Files, ".")
 	if err != nil {
 		return fmt.Errorf("read migrations: %w", err)
 	}
-	database, err := migratemysql.WithInstance(db.DB, &migratemysql.Config{})
+	database, err := migratemysql.WithInstance(db.DB, &migratemysql.Config{NoLock: true})
 	if err != nil {
 		return fmt.Errorf("prepare migrations: %w", err)
 	}
@@ -52,12 +94,7 @@ func Migrate(ctx context.Context, dsn string) (err error) {
 	if err != nil {
 		return fmt.Errorf("prepare migrations: %w", err)
 	}
-
-	err = migrator.Up()
-	if dirtyErr, ok := errors.AsType[migrate.ErrDirty](err); ok {
-		return newDirtySchemaError(dirtyErr.Version)
-	}
-	if err != nil && !errors.Is(err, migrate.ErrNoChange) {
+	if err := migrator.Up(); err != nil {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil
@@ -78,16 +115,12 @@ func CheckSchema(ctx context.Context, db *sqlx.DB) error {
 	case err != nil && !isUnmigrated:
 		return fmt.Errorf("read schema version: %w", err)
 	case isDirty:
-		return newDirtySchemaError(actualVersion)
+		return fmt.Errorf("%w: apply migration %04d by hand unless it took effect, execute "+
+			"`UPDATE schema_migrations SET dirty = 0`, then run `rimwise migrate`", ErrSchemaDirty, actualVersion)
 	case actualVersion < expectedVersion:
 		return fmt.Errorf("%w (schema version %d, expected %d)", ErrSchemaBehind, actualVersion, expectedVersion)
 	}
 	return nil
-}
-
-func newDirtySchemaError(version int) error {
-	return fmt.Errorf("%w: apply migration %04d by hand unless it took effect, execute "+
-		"`UPDATE schema_migrations SET dirty = 0`, then run `rimwise migrate`", ErrSchemaDirty, version)
 }
 
 func findLatestMigrationVersion() (int, error) {

@@ -9,6 +9,7 @@ import (
 	"rimwise/server/internal/catalog"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 // openRelease1Database restores a mysqldump of the first release and migrates it. The dump never changes: it stands
@@ -16,12 +17,12 @@ import (
 func openRelease1Database(t *testing.T) *sqlx.DB {
 	t.Helper()
 	dump, err := os.ReadFile("testdata/release_1.sql")
-	failOnError(t, err)
+	assert.NoError(t, err)
 	dsn := mysqltest.CreateEmptyDatabase(t)
 	execScript(t, dsn, string(dump))
-	failOnError(t, mysql.Migrate(t.Context(), dsn))
+	assert.NoError(t, mysql.Migrate(t.Context(), dsn))
 	db := mysqltest.Connect(t, dsn)
-	failOnError(t, mysql.CheckSchema(t.Context(), db))
+	assert.NoError(t, mysql.CheckSchema(t.Context(), db))
 	return db
 }
 
@@ -44,7 +45,7 @@ func buildRelease1Records() catalog.Records {
 func describeSchema(t *testing.T, db *sqlx.DB) []string {
 	t.Helper()
 	var lines []string
-	failOnError(t, db.SelectContext(t.Context(), &lines, `
+	assert.NoError(t, db.SelectContext(t.Context(), &lines, `
 		SELECT CONCAT_WS(' ', table_name, column_name, column_type, is_nullable, collation_name) AS line
 		FROM information_schema.columns WHERE table_schema = DATABASE() ORDER BY line`))
 	return lines
@@ -65,6 +66,6 @@ func TestRelease1DatabaseAfterMigration(t *testing.T) {
 		assertNoDiff(t, readChanges(t, store, catalog.Version{Number: 2}).Deleted.ContactIDs, []string{"deleted"})
 	})
 	t.Run("continues its version history", func(t *testing.T) {
-		assertNoDiff(t, saveRecords(t, store, withProducts(buildProduct("p2", "FN"))).Version.Number, 4)
+		assertNoDiff(t, saveRecords(t, store, buildProductRecords(buildProduct("p2", "FN"))).Version.Number, 4)
 	})
 }

@@ -6,6 +6,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"strconv"
 	"time"
 
 	driver "github.com/go-sql-driver/mysql"
@@ -16,6 +17,9 @@ const (
 	maxOpenConnections = 20
 	connectionLifetime = 5 * time.Minute
 	defaultDialTimeout = 5 * time.Second
+	// idleSessionTimeout makes MySQL roll back the transaction of an instance whose host has failed. By default that
+	// takes hours, during which the catalog's write lock stays held.
+	idleSessionTimeout = 2 * connectionLifetime
 )
 
 // Open returns a connection pool for dsn after checking that the server answers. The pool replaces broken connections,
@@ -55,6 +59,7 @@ func parseDSN(dsn string) (*driver.Config, error) {
 	}
 	config.Params["time_zone"] = "'+00:00'"
 	config.Params["autocommit"] = "1"
+	config.Params["wait_timeout"] = strconv.Itoa(int(idleSessionTimeout.Seconds()))
 	config.Params["sql_mode"] = "'STRICT_ALL_TABLES,ONLY_FULL_GROUP_BY,NO_ENGINE_SUBSTITUTION'"
 	return config, nil
 }

@@ -14,12 +14,12 @@ var snapshotOptions = &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnl
 
 // readConsistently returns what read finds in one database snapshot.
 func readConsistently[T any](ctx context.Context, db *sqlx.DB, read func(*sqlx.Tx) (T, error)) (T, error) {
-	return runCatalogTransaction(ctx, db, snapshotOptions, read)
+	return runInTransaction(ctx, db, snapshotOptions, read)
 }
 
 // commitTransaction runs run in a transaction and commits it unless run fails.
 func commitTransaction(ctx context.Context, db *sqlx.DB, options *sql.TxOptions, run func(*sqlx.Tx) error) error {
-	_, err := runCatalogTransaction(ctx, db, options, func(tx *sqlx.Tx) (struct{}, error) {
+	_, err := runInTransaction(ctx, db, options, func(tx *sqlx.Tx) (struct{}, error) {
 		if err := run(tx); err != nil {
 			return struct{}{}, err
 		}
@@ -28,8 +28,8 @@ func commitTransaction(ctx context.Context, db *sqlx.DB, options *sql.TxOptions,
 	return err
 }
 
-// runCatalogTransaction rolls the transaction back afterwards unless run has committed it.
-func runCatalogTransaction[T any](
+// runInTransaction rolls the transaction back afterwards unless run has committed it.
+func runInTransaction[T any](
 	ctx context.Context, db *sqlx.DB, options *sql.TxOptions, run func(*sqlx.Tx) (T, error),
 ) (result T, err error) {
 	tx, err := db.BeginTxx(ctx, options)

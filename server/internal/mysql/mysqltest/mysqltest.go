@@ -5,7 +5,8 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
-	"database/sql"
+	"errors"
+	"fmt"
 	"os"
 	"strings"
 	"testing"
@@ -14,6 +15,7 @@ import (
 	"github.com/jmoiron/sqlx"
 
 	"rimwise/server/internal/mysql"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const defaultServerDSN = "root@tcp(127.0.0.1:3306)/"
@@ -21,27 +23,9 @@ const defaultServerDSN = "root@tcp(127.0.0.1:3306)/"
 // CreateEmptyDatabase creates a database without tables and returns its DSN. The database is dropped after the test.
 func CreateEmptyDatabase(t testing.TB) string {
 	t.Helper()
-	config, err := driver.ParseDSN(cmp.Or(os.Getenv("DATABASE_DSN"), defaultServerDSN))
-	if err != nil {
-		t.Fatalf("parse DATABASE_DSN: %v", err)
-	}
-	config.DBName = ""
-	server, err := sql.Open("mysql", config.FormatDSN())
-	if err != nil {
-		t.Fatalf("configure MySQL connection: %v", err)
-	}
-	server.SetMaxIdleConns(0)
-	t.Cleanup(func() { closePool(t, server) })
-
-	config.DBName = "rimwise_test_" + strings.ToLower(rand.Text())
-	if _, err := server.ExecContext(t.Context(), "CREATE DATABASE "+config.DBName); err != nil {
-		t.Fatalf("create a test database on MySQL at %s (set DATABASE_DSN to use another server): %v", config.Addr, err)
-	}
-	t.Cleanup(func() {
-		if _, err := server.ExecContext(context.Background(), "DROP DATABASE IF EXISTS "+config.DBName); err != nil {
-			t.Errorf("drop database %s: %v", config.DBName, err)
-		}
-	})
+	config, err := createDatabase(getServerDSN())
+	assert.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, dropDatabase(config)) })
 	return config.FormatDSN()
 }
 
@@ -49,9 +33,7 @@ func CreateEmptyDatabase(t testing.TB) string {
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
 	dsn := CreateEmptyDatabase(t)
-	if err := mysql.Migrate(t.Context(), dsn); err != nil {
-		t.Fatalf("migrate test database: %v", err)
-	}
+	assert.NoError(t, mysql.Migrate(t.Context(), dsn))
 	return dsn
 }
 
@@ -59,21 +41,55 @@ func CreateDatabase(t testing.TB) string {
 func Connect(t testing.TB, dsn string) *sqlx.DB {
 	t.Helper()
 	db, err := mysql.Open(t.Context(), dsn)
-	if err != nil {
-		t.Fatalf("open test database: %v", err)
-	}
-	t.Cleanup(func() { closePool(t, db.DB) })
+	assert.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, db.Close()) })
 	return db
 }
 
-// OpenDatabase returns a pool for a new migrated database.
+// OpenDatabase returns a pool for a database in the state that the migrations leave. See also RunWithDatabaseReuse.
 func OpenDatabase(t testing.TB) *sqlx.DB {
 	t.Helper()
-	return Connect(t, CreateDatabase(t))
+	if reusable == nil || reusable.serverDSN != getServerDSN() {
+		return Connect(t, CreateDatabase(t))
+	}
+	config, err := reusable.acquireDatabase()
+	assert.NoError(t, err)
+	t.Cleanup(func() { reusable.releaseDatabase(config) })
+	return Connect(t, config.FormatDSN())
 }
 
-func closePool(t testing.TB, db *sql.DB) {
-	if err := db.Close(); err != nil {
-		t.Errorf("close connection pool: %v", err)
+func getServerDSN() string {
+	return cmp.Or(os.Getenv("DATABASE_DSN"), defaultServerDSN)
+}
+
+func createDatabase(serverDSN string) (*driver.Config, error) {
+	config, err := driver.ParseDSN(serverDSN)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_DSN: %w", err)
 	}
+	config.DBName = "rimwise_test_" + strings.ToLower(rand.Text())
+	if err := executeOnServer(config, "CREATE DATABASE "+config.DBName); err != nil {
+		return nil, fmt.Errorf("create a test database on MySQL at %s (set DATABASE_DSN to use another server): %w", config.Addr, err)
+	}
+	return config, nil
+}
+
+func dropDatabase(config *driver.Config) error {
+	return executeOnServer(config, "DROP DATABASE IF EXISTS "+config.DBName)
+}
+
+// connectToServer returns a pool that selects no database and accepts semicolon-separated statements.
+func connectToServer(config *driver.Config) (*sqlx.DB, error) {
+	config = config.Clone()
+	config.DBName, config.MultiStatements, config.InterpolateParams = "", true, true
+	return sqlx.Open("mysql", config.FormatDSN())
+}
+
+func executeOnServer(config *driver.Config, script string) error {
+	server, err := connectToServer(config)
+	if err != nil {
+		return err
+	}
+	_, err = server.ExecContext(context.Background(), script)
+	return errors.Join(err, server.Close())
 }

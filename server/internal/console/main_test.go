@@ -1,0 +1,9 @@
+package console
+
+import (
+	"testing"
+
+	"rimwise/server/internal/mysql/mysqltest"
+)
+
+func TestMain(m *testing.M) { mysqltest.RunWithDatabaseReuse(m) }

@@ -1,0 +1,9 @@
+package mysql_test
+
+import (
+	"testing"
+
+	"rimwise/server/internal/mysql/mysqltest"
+)
+
+func TestMain(m *testing.M) { mysqltest.RunWithDatabaseReuse(m) }
