@@ -72,21 +72,23 @@ func runServer(ctx context.Context, settings settings, output io.Writer) (err er
 	if err != nil {
 		return err
 	}
-	if settings.dropsDatabase {
-		defer func() { err = errors.Join(err, storage.drop()) }()
-	}
+	defer func() {
+		if settings.dropsDatabase && !errors.Is(err, errForeignDatabase) {
+			err = errors.Join(err, storage.drop())
+		}
+	}()
 	database, err := storage.openDatabase(ctx)
 	if err != nil {
 		return err
 	}
 	defer database.Close()
+	if err := seedEditor(ctx, database); err != nil {
+		return err
+	}
 	if !settings.skipsSeeding {
 		if err := seedCatalog(ctx, database, settings.catalogPath); err != nil {
 			return err
 		}
-	}
-	if err := seedEditor(ctx, database); err != nil {
-		return err
 	}
 
 	redis, err := miniredis.Run()

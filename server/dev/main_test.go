@@ -16,9 +16,11 @@ import (
 
 	"rimwise/server/api"
 	"rimwise/server/api/apitest"
+	"rimwise/server/internal/account/accounttest"
 	"rimwise/server/internal/catalog"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 var (
@@ -82,6 +84,7 @@ func TestSampleArticlesHoldTheHTMLThatTheServerRenders(t *testing.T) {
 }
 
 func TestSeededServer(t *testing.T) {
+	t.Parallel()
 	client, _ := startDevServer(t, newTestSettings(t))
 	t.Run("serves a snapshot equal to the sample catalog", func(t *testing.T) { assertServesSampleCatalog(t, client) })
 	t.Run("serves every sample image", func(t *testing.T) { assertServesSampleImages(t, client) })
@@ -131,6 +134,7 @@ func assertAllowsOtherOrigin(t *testing.T, client apitest.Client) {
 }
 
 func TestEmptyServerDropsItsDatabaseOnExit(t *testing.T) {
+	t.Parallel()
 	settings := newTestSettings(t)
 	settings.skipsSeeding, settings.dropsDatabase = true, true
 	client, stop := startDevServer(t, settings)
@@ -144,6 +148,7 @@ func TestEmptyServerDropsItsDatabaseOnExit(t *testing.T) {
 }
 
 func TestSeedingLeavesAnEditedCatalogAlone(t *testing.T) {
+	t.Parallel()
 	database := mysqltest.OpenDatabase(t)
 	store := mysql.NewCatalogStore(database)
 	edit := catalog.Records{Manufacturer: &catalog.Manufacturer{Name: "Edited", LineAName: "A", LineBName: "B"}}
@@ -157,6 +162,23 @@ func TestSeedingLeavesAnEditedCatalogAlone(t *testing.T) {
 	if actual, err := store.GetVersion(t.Context()); err != nil || actual != expected.Version {
 		t.Errorf("actual version %+v, %v, expected %+v", actual, err, expected.Version)
 	}
+}
+
+func TestDatabaseOfOtherEditorsIsNeitherSeededNorDropped(t *testing.T) {
+	t.Parallel()
+	settings := newTestSettings(t)
+	settings.databaseDSN, settings.dropsDatabase = mysqltest.CreateDatabase(t), true
+	database := mysqltest.Connect(t, settings.databaseDSN)
+	accounttest.CreateEditor(t, database, "owner@example.com")
+
+	assert.ErrorIs(t, runServer(t.Context(), settings, io.Discard), errForeignDatabase)
+
+	editors, err := mysql.NewAccountStore(database).ListEditors(t.Context())
+	assert.NoError(t, err)
+	assert.Equal(t, len(editors), 1)
+	version, err := mysql.NewCatalogStore(database).GetVersion(t.Context())
+	assert.NoError(t, err)
+	assert.Equal(t, version.Number, catalog.InitialVersion)
 }
 
 func TestUnreachableMySQLIsNamedWithTheVariableToSet(t *testing.T) {

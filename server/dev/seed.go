@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"os"
+	"slices"
 
 	"github.com/jmoiron/sqlx"
 
@@ -18,6 +19,9 @@ const (
 	editorEmail    = "editor@example.com"
 	editorPassword = "rimwise-dev-password"
 )
+
+var errForeignDatabase = errors.New("the database in DATABASE_DSN has editors but not the test login, so it is not a " +
+	"development database; name another database, or none")
 
 // seedCatalog writes the records in the file at path as an editor would, unless the catalog has ever been edited.
 func seedCatalog(ctx context.Context, database *sqlx.DB, path string) error {
@@ -37,9 +41,18 @@ func seedCatalog(ctx context.Context, database *sqlx.DB, path string) error {
 	return nil
 }
 
+// seedEditor creates the test login in a database without editors. Its password is public, so it refuses a database
+// that has only other editors, such as a production database that DATABASE_DSN names by mistake.
 func seedEditor(ctx context.Context, database *sqlx.DB) error {
-	_, err := account.CreateEditor(ctx, mysql.NewAccountStore(database), editorEmail, editorPassword)
-	if err != nil && !errors.Is(err, account.ErrEmailTaken) {
+	store := mysql.NewAccountStore(database)
+	editors, err := store.ListEditors(ctx)
+	if err != nil || slices.ContainsFunc(editors, func(editor account.Editor) bool { return editor.Email == editorEmail }) {
+		return err
+	}
+	if len(editors) > 0 {
+		return errForeignDatabase
+	}
+	if _, err := account.CreateEditor(ctx, store, editorEmail, editorPassword); err != nil {
 		return fmt.Errorf("create the test login: %w", err)
 	}
 	return nil
