@@ -35,6 +35,7 @@ func assertRowCount(t *testing.T, db *sqlx.DB, tableName string, expected int) {
 }
 
 func TestImportPublishesOneVersionAndNamesNewClipStyles(t *testing.T) {
+	t.Parallel()
 	dsn := mysqltest.CreateDatabase(t)
 
 	p := startImport(t, dsn, "products", importProductsHeader+"A,First,lineA,clip,25,MC\nB,Second,lineB,clip,25,MC\n")
@@ -45,6 +46,7 @@ func TestImportPublishesOneVersionAndNamesNewClipStyles(t *testing.T) {
 }
 
 func TestImportDryRunListsRowsInTheChosenEncodingAndWritesNothing(t *testing.T) {
+	t.Parallel()
 	dsn := mysqltest.CreateDatabase(t)
 
 	p := startImport(t, dsn, "products", importProductsHeader+"A,P\xf3ster,lineA,other,1,\n", "--dry-run", "--encoding", "windows-1252")
@@ -54,6 +56,7 @@ func TestImportDryRunListsRowsInTheChosenEncodingAndWritesNothing(t *testing.T) 
 }
 
 func TestImportWithAProblemFailsAndNamesItsRowAndColumn(t *testing.T) {
+	t.Parallel()
 	p := startImport(t, mysqltest.CreateDatabase(t), "products", importProductsHeader+"A,First,lineA,clip,many,\n")
 
 	assertExit(t, p, exitFailure, "Row 2, boxQty: “many”")

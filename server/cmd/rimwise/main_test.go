@@ -30,6 +30,7 @@ func TestUnreachableDatabaseIsNamed(t *testing.T) {
 }
 
 func TestServeRefusesAnOldSchemaUntilItIsMigrated(t *testing.T) {
+	t.Parallel()
 	dsn := mysqltest.CreateEmptyDatabase(t)
 	deployment := newDeployment(t, dsn)
 	assertExit(t, startProcess(t, deployment.environment, "serve"), exitFailure, "rimwise migrate")
@@ -47,7 +48,7 @@ func TestProductionBinaryLinksNoStandIn(t *testing.T) {
 	for path := range strings.FieldsSeq(string(output)) {
 		isProjectStandIn := strings.HasPrefix(path, "rimwise/server/") &&
 			(strings.HasPrefix(path, "rimwise/server/dev") || strings.Contains(path, "test"))
-		if isProjectStandIn || strings.Contains(path, "miniredis") || strings.Contains(path, "go-chi/cors") {
+		if isProjectStandIn || path == "testing" || strings.Contains(path, "miniredis") || strings.Contains(path, "go-chi/cors") {
 			t.Errorf("the production binary links %s", path)
 		}
 	}

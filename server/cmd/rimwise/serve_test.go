@@ -39,6 +39,7 @@ func (d deployment) assertStatus(t *testing.T, path string, expected int) {
 }
 
 func TestPhoneAPIServesWithRedisS3AndSMTPUnreachable(t *testing.T) {
+	t.Parallel()
 	dsn := mysqltest.CreateDatabase(t)
 	d := newDeployment(t, dsn, startProvider(t, func() {}))
 	d.startServer(t)
@@ -58,11 +59,12 @@ func TestPhoneAPIServesWithRedisS3AndSMTPUnreachable(t *testing.T) {
 	if actual := apitest.Decode[api.DecodedVehicle](t, d.Post(t, "/vehicles/decode", decodeRequestBody)); actual.Make != "Honda" {
 		t.Errorf("actual vehicle %+v, expected a Honda", actual)
 	}
-	d.assertStatus(t, "/readyz", http.StatusOK)
+	d.WaitUntilReady(t)
 	apitest.AssertError(t, d.Get(t, "/images/"+strings.Repeat("a", 64)), http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 }
 
 func TestLogHasRequestIDsAndNoVINs(t *testing.T) {
+	t.Parallel()
 	d := newDeployment(t, mysqltest.CreateDatabase(t), "LOG_LEVEL=debug")
 	server := d.startServer(t)
 	response := d.Post(t, "/vehicles/decode", decodeRequestBody)
@@ -82,6 +84,7 @@ func TestLogHasRequestIDsAndNoVINs(t *testing.T) {
 }
 
 func TestMetricsAreServedOnlyOnTheirOwnListener(t *testing.T) {
+	t.Parallel()
 	d := newDeployment(t, mysqltest.CreateDatabase(t))
 	d.startServer(t)
 	d.Get(t, "/vehicles/years")
@@ -94,19 +97,21 @@ func TestMetricsAreServedOnlyOnTheirOwnListener(t *testing.T) {
 }
 
 func TestReadinessFailsOnAnOldSchemaButNotDuringAMigration(t *testing.T) {
+	t.Parallel()
 	dsn := mysqltest.CreateDatabase(t)
 	database := mysqltest.Connect(t, dsn)
 	d := newDeployment(t, dsn)
 	d.startServer(t)
 
 	database.MustExec("UPDATE schema_migrations SET version = version + 1, dirty = 1")
-	d.assertStatus(t, "/readyz", http.StatusOK)
+	d.WaitUntilReady(t)
 	database.MustExec("UPDATE schema_migrations SET version = 1, dirty = 0")
 	d.assertStatus(t, "/readyz", http.StatusServiceUnavailable)
 	d.assertStatus(t, "/healthz", http.StatusOK)
 }
 
 func TestShutdownClosesStreamsAndFinishesRequestsInProgress(t *testing.T) {
+	t.Parallel()
 	providerCalled, providerReleased := make(chan struct{}), make(chan struct{})
 	d := newDeployment(t, mysqltest.CreateDatabase(t), startProvider(t, func() {
 		close(providerCalled)
