@@ -31,6 +31,7 @@ func (q *Queue) RunWorker(ctx context.Context, accounts *account.Service, imageS
 	// The worker has its own client because asynq panics if its client closes before Shutdown returns.
 	redisOptions := q.redisOptions
 	redisClient := redis.NewClient(&redisOptions)
+	redisClient.AddHook(errorDelayHook{})
 	server := asynq.NewServerFromRedisClient(redisClient, asynq.Config{
 		Concurrency:       workerConcurrency,
 		TaskCheckInterval: pollInterval,
