@@ -1,8 +1,8 @@
 package console
 
 import (
-	"fmt"
 	"errors"
+	"fmt"
 	"net/http"
 	"net/url"
 	"strings"
