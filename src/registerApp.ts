@@ -3,10 +3,12 @@ import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 
-/** Prepares the native modules and starts `Root`. Each entry point calls it once. */
+// By default NetInfo polls a third-party host on iOS. This runs at import, because
+// a poll that Bugsnag's start has begun cannot be stopped.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Holds the splash screen and starts `Root`. Each entry point calls it once. */
 export function registerApp(Root: ComponentType) {
-  // By default NetInfo polls a third-party host on iOS to test reachability.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   void SplashScreen.preventAutoHideAsync();
   registerRootComponent(Root);
 }

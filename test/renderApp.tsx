@@ -1,4 +1,9 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import {
+  render,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
 
 import { App } from '../src/App';
 import { createDeviceDependencies } from '../src/createDependencies';
@@ -52,14 +57,19 @@ export async function renderApp({
 
 async function launchApp(dependencies: AppDependencies, tab?: string) {
   render(<App dependencies={dependencies} />);
-  await screen.findAllByRole('tab');
+  await findTabBar();
   if (tab) {
     await openTab(tab);
   }
 }
 
+/** Returns the queries of the tab bar. A tab's role differs between the platforms. */
+export async function findTabBar() {
+  return within(await screen.findByTestId('tab-bar'));
+}
+
 export async function openTab(name: string) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
+  await userEvent.press(await (await findTabBar()).findByLabelText(name));
 }
 
 /** Waits for the button to appear, then presses it. */

@@ -1,14 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
-import { usePadTotals } from '../hooks/useOrderPad';
+import { usePadLineCount } from '../hooks/useOrderPad';
 import { createThemedStyles, spacing } from '../theme';
 import type { TabParamList } from './routes';
 import { TabButton } from './TabButton';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const { lineCount } = usePadTotals();
+  const lineCount = usePadLineCount();
 
   function selectTab(route: (typeof state.routes)[number]) {
     // The focused tab's stack listens to tabPress and returns to its first screen.
@@ -23,6 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
+      testID="tab-bar"
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom, spacing.sm) },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '../components/ui';
 import {
@@ -40,7 +40,8 @@ export function TabButton({
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for a tab, and would read it as plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       label={label}
       aria-selected={isSelected}
       aria-valuetext={
@@ -60,14 +61,16 @@ export function TabButton({
       <View>
         <Icon name={tabIcons[name]} color={color} />
         {lineCount > 0 && (
-          <View style={[styles.badge, isSelected && styles.selectedBadge]}>
-            <Text
-              variant="labelStrong"
-              color={isSelected ? 'primary' : 'onPrimary'}
-              allowFontScaling={false}
-            >
-              {lineCount}
-            </Text>
+          <View style={styles.badgeSlot}>
+            <View style={[styles.badge, isSelected && styles.selectedBadge]}>
+              <Text
+                variant="labelStrong"
+                color={isSelected ? 'primary' : 'onPrimary'}
+                allowFontScaling={false}
+              >
+                {lineCount}
+              </Text>
+            </View>
           </View>
         )}
       </View>
@@ -93,12 +96,17 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: sizes.field + spacing.xs,
     borderRadius: radius.tile,
   },
-  compactTab: { flexBasis: 'auto' },
+  compactTab: { flexBasis: 'auto', minWidth: sizes.touchTarget },
   selectedTab: { backgroundColor: colors.primary },
-  badge: {
+  // A longer count grows to both sides, so it never hides the icon.
+  badgeSlot: {
     position: 'absolute',
-    top: -spacing.xs,
-    right: -spacing.lg,
+    top: -spacing.xs - spacing.xxs,
+    left: spacing.sm,
+    width: sizes.touchTarget,
+    alignItems: 'center',
+  },
+  badge: {
     alignItems: 'center',
     minWidth: sizes.iconMedium,
     paddingHorizontal: spacing.xs,

@@ -1,3 +1,4 @@
+import { applicationId } from 'expo-application';
 import { useState } from 'react';
 import { WebView } from 'react-native-webview';
 
@@ -11,7 +12,8 @@ export function WebViewVideoPlayer({ url }: { url: string }) {
   }
   return (
     <WebView
-      source={{ uri: url }}
+      // Video sites refuse to play an embed whose request has no Referer.
+      source={{ uri: url, headers: { Referer: `https://${applicationId}` } }}
       // WebView hands an origin outside this list to the system, so the list
       // admits all of them and the handler below refuses what is not https.
       originWhitelist={['*']}

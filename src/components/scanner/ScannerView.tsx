@@ -58,24 +58,29 @@ export function ScannerView({
   }
   return (
     <View style={styles.screen}>
-      {shouldRun && (
-        <CameraPreview
-          barcodeTypes={barcodeTypes}
-          isTorchOn={isTorchOn}
-          onRead={onRead}
-          onFailure={() => setHasFailed(true)}
+      {/* The camera ends at the panel, so that it reads no code hidden behind it. */}
+      <View style={styles.cameraArea}>
+        {shouldRun && (
+          <CameraPreview
+            barcodeTypes={barcodeTypes}
+            isTorchOn={isTorchOn}
+            onRead={onRead}
+            onFailure={() => setHasFailed(true)}
+          />
+        )}
+        <Viewfinder
+          hint={hint}
+          header={
+            <ScannerHeader
+              title={title}
+              isTorchOn={isTorchOn}
+              onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+            />
+          }
         />
-      )}
-      <ScannerHeader
-        title={title}
-        isTorchOn={isTorchOn}
-        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
-      />
-      <Viewfinder hint={hint} />
-      <View style={styles.panelBackdrop}>
-        <View style={[styles.panel, styles.raisedPanel, panelPadding]}>
-          {children}
-        </View>
+      </View>
+      <View style={[styles.panel, styles.raisedPanel, panelPadding]}>
+        {children}
       </View>
     </View>
   );
@@ -96,7 +101,7 @@ function getCameraProblem(
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.ink },
-  panelBackdrop: { flexShrink: 1, backgroundColor: colors.scrim },
+  cameraArea: { flexGrow: 1, minHeight: '45%' },
   panel: {
     flexShrink: 1,
     gap: spacing.md,

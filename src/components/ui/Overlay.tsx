@@ -45,6 +45,7 @@ export function Overlay({
   return (
     <OverlayWindow onClose={onClose}>
       <View
+        collapsable={false}
         aria-hidden={!isVisible}
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, !isVisible && styles.inert]}

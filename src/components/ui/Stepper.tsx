@@ -117,6 +117,7 @@ const cell = {
 const useStyles = createThemedStyles(colors => ({
   stepper: {
     flexDirection: 'row',
+    justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
     borderRadius: radius.control,
     backgroundColor: colors.background,
@@ -124,7 +125,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   step: { ...cell, backgroundColor: colors.primary },
   disabledStep: { backgroundColor: colors.track },
-  value: { ...cell, flexGrow: 1 },
+  // With flexGrow here, a phone would stretch the stepper over its whole row.
+  value: cell,
   outline: {
     position: 'absolute',
     inset: 0,

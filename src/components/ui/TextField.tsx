@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import {
@@ -11,14 +11,16 @@ import {
   useTheme,
   type ColorName,
 } from '../../theme';
+import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 import { FloatingLabel } from './FloatingLabel';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useAutoFocus } from './useAutoFocus';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'style'>, FieldMessageProps {
   label: string;
-  hint?: string;
-  /** Replaces `hint`. */
-  error?: string;
+
   /** Shown at the end of the hint line, such as "16 / 17". */
   counter?: string;
   /** An IconButton or a unit inside the outline. */
@@ -38,6 +40,8 @@ export function TextField({
   trailing,
   isCode,
   backgroundColor = 'background',
+  autoFocus,
+  ref,
   onFocus,
   onBlur,
   ...inputProps
@@ -47,10 +51,14 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const isHighlighted = isFocused || Boolean(error);
   const message = error || hint;
+  const inputRef = useAutoFocus(autoFocus);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, [inputRef]);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={[styles.outline, isHighlighted && styles.highlighted]}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={message}
           placeholderTextColor={colors.textMuted}
@@ -86,14 +94,7 @@ export function TextField({
       />
       {message || counter ? (
         <View style={styles.footer}>
-          <Text
-            aria-live="polite"
-            variant="caption"
-            color={error ? 'primaryText' : 'textMuted'}
-            style={styles.message}
-          >
-            {message}
-          </Text>
+          <FieldMessage hint={hint} error={error} />
           <Text variant="caption" color="textMuted" isTabular>
             {counter}
           </Text>
@@ -137,6 +138,9 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: spacing.md,
     textAlignVertical: 'top',
   },
-  footer: { flexDirection: 'row', gap: spacing.sm },
-  message: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 }));
