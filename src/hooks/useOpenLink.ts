@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
+import { canOpenURL, openURL } from 'expo-linking';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,9 +21,13 @@ export function useOpenLink() {
         return;
       }
       try {
-        // canOpenURL is false for every scheme that the manifest does not declare.
+        // canOpenURL cannot come first: it is false for a scheme that Android's manifest omits.
         await openURL(url);
       } catch {
+        // iOS also rejects when the user cancels its call prompt.
+        if (scheme === 'tel' && (await canOpenURL(url).catch(() => false))) {
+          return;
+        }
         showToast({
           tone: 'warning',
           title: t(`knowledge.link.unavailable.${scheme}`),
