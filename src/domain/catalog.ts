@@ -4,6 +4,13 @@ export type Material = 'zinc' | 'steel' | 'lead' | 'n/a';
 export type RimType = 'steel' | 'alloy' | 'any';
 export type WeightUnit = 'g' | 'oz';
 
+export const CATEGORY_ORDER: readonly ProductCategory[] = [
+  'clip',
+  'adhesive',
+  'tool',
+  'other',
+];
+
 export interface Product {
   id: string;
   partNumber: string;

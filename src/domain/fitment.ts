@@ -1,4 +1,9 @@
-import type { FitmentRule, Product, ProductCategory } from './catalog';
+import {
+  CATEGORY_ORDER,
+  type FitmentRule,
+  type Product,
+  type ProductCategory,
+} from './catalog';
 import { listDistinctNames, toVehicleKey, type Vehicle } from './vehicle';
 
 /** The rims that a vehicle can have. A rule for `any` rim applies to both. */
@@ -92,6 +97,10 @@ export function listClipStyleCodes(rules: readonly FitmentRule[]): string[] {
   return [...new Set(rules.map(rule => rule.clipStyleCode))];
 }
 
+export function isSuitableForRim({ rimTypes }: Product, rim: Rim): boolean {
+  return rimTypes.includes(rim) || rimTypes.includes('any');
+}
+
 export function isUniversalAdhesive(product: Product): boolean {
   return product.category === 'adhesive' && product.rimTypes.includes('any');
 }
@@ -115,7 +124,7 @@ function isRuleProduct(rule: FitmentRule, rim: Rim, product: Product): boolean {
   if (product.category === 'clip') {
     return (
       product.clipStyleCode === rule.clipStyleCode &&
-      (product.rimTypes.includes(rim) || product.rimTypes.includes('any'))
+      isSuitableForRim(product, rim)
     );
   }
   return rule.tapeRecommended && isUniversalAdhesive(product);
@@ -126,11 +135,9 @@ export interface ProductGroup {
   products: Product[];
 }
 
-const GROUP_ORDER: ProductCategory[] = ['clip', 'adhesive', 'tool', 'other'];
-
 /** Groups `products` by weight type, each group from the lightest size up. */
 export function groupProducts(products: readonly Product[]): ProductGroup[] {
-  return GROUP_ORDER.map(category => ({
+  return CATEGORY_ORDER.map(category => ({
     category,
     products: products
       .filter(product => product.category === category)

@@ -34,8 +34,9 @@ const ENCLOSING_PUNCTUATION = /^["'“”‘’(]+|["'“”‘’),;]+$/g;
 const STARTS_WITH_AMOUNT = /^[.,]?\d/;
 /** A bare integer stays text, because it can be part of a part number. */
 const INTEGER = /^\d+$/;
-/** `1.25o` is the keystroke before `1.25oz`. */
-const INCOMPLETE_OUNCE_UNIT = /(\d ?o)$/i;
+/** Abbreviated units, and the keystrokes before a whole one: `1.25o`, `25 gra`. */
+const INCOMPLETE_OUNCE_UNIT = /(\d ?)(?:o|ou|oun|ounc|onz|ozs)$/i;
+const INCOMPLETE_GRAM_UNIT = /(\d ?)(?:gra|gms?|grs)$/i;
 
 /** Returns the barcode key of `text`, which can have the gaps of the printed digits. */
 export function toTypedBarcodeKey(text: string): string {
@@ -46,7 +47,8 @@ export function toTypedBarcodeKey(text: string): string {
 /** Splits `text` into sizes and text terms. No character is an operator. */
 export function parseSearchTerms(text: string): SearchTerm[] {
   const chunks = expandFractions(text)
-    .replace(INCOMPLETE_OUNCE_UNIT, '$1z')
+    .replace(INCOMPLETE_OUNCE_UNIT, '$1oz')
+    .replace(INCOMPLETE_GRAM_UNIT, '$1g')
     .split(/\s+/)
     .map(chunk => chunk.replace(ENCLOSING_PUNCTUATION, ''));
   const terms: SearchTerm[] = [];

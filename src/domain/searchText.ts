@@ -20,3 +20,10 @@ export function splitWords(text: string): string[] {
 export function toCompactKey(text: string): string {
   return splitWords(text).join('');
 }
+
+/** Removes a plural ending, so that the result is a prefix of both forms. */
+export function removePluralEnding(word: string): string {
+  return /^[a-z]{4,}$/.test(word)
+    ? word.replace(/(ch|sh|ss|x)es$|s$/, '$1')
+    : word;
+}

@@ -1,12 +1,12 @@
 import { extractArticleContent } from '../../domain/articleContent';
-import type {
-  Article,
-  CatalogChanges,
-  ClipStyle,
-  Contact,
-  FitmentRule,
-  Product,
-  ProductCategory,
+import {
+  type Article,
+  CATEGORY_ORDER,
+  type CatalogChanges,
+  type ClipStyle,
+  type Contact,
+  type FitmentRule,
+  type Product,
 } from '../../domain/catalog';
 import { isUniversalAdhesive } from '../../domain/fitment';
 import { foldText, splitWords, toCompactKey } from '../../domain/searchText';
@@ -26,8 +26,6 @@ interface NumberedProduct {
   sortKey: string;
   product: Product;
 }
-
-const CATEGORY_ORDER: ProductCategory[] = ['clip', 'adhesive', 'tool', 'other'];
 
 /** Orders by category, series, size and part number when compared as text. */
 function createSortKey(product: Product): string {

@@ -1,5 +1,5 @@
 import type { Article, ArticleKind, Contact } from '../../domain/catalog';
-import { splitWords } from '../../domain/searchText';
+import { removePluralEnding, splitWords } from '../../domain/searchText';
 import type { Database } from '../Database';
 
 export interface ArticleSummary {
@@ -22,7 +22,7 @@ export function searchKnowledge(
   database: Database,
   text: string,
 ): Promise<KnowledgeMatches> {
-  const words = splitWords(text);
+  const words = splitWords(text).map(removePluralEnding);
   const condition = ['TRUE', ...words.map(() => 'instr(search_text, ?)')].join(
     ' AND ',
   );

@@ -62,6 +62,21 @@ describe('typed text', () => {
     ['mc 1¼', mc125],
     ['fn 25g', ['FS-FN25', 'AZ-FN25']],
     ['fn 5 g', ['FS-FN05', 'AZ-FN05']],
+    ['fn25g', ['FS-FN25', 'AZ-FN25']],
+    ['fn-25g', ['FS-FN25', 'AZ-FN25']],
+    ['fn 25 gm', ['FS-FN25', 'AZ-FN25']],
+    ['fn 25 gra', ['FS-FN25', 'AZ-FN25']],
+    ['apex fn5', ['AZ-FN05', 'AZ-FN50', 'AZ-FN55']],
+    ['apex mc 2', ['AZ-MC200', 'AZ-MC225', 'AZ-MC250', 'AZ-MC275']],
+    ['mc-1.25oz', mc125],
+    ['mc1.25 oz', mc125],
+    ['mc1¼', mc125],
+    ['mc 1.25 oun', mc125],
+    ['mc style clips 1.25', mc125],
+    ['type mc 1.25 clip-ons', mc125],
+    ['pn AZ-MC125', ['AZ-MC125']],
+    ['gauges', ['AZ-GAUGE']],
+    ['wheel weight hammers', ['AZ-HAMMER']],
     ['apex mc 1.25', ['AZ-MC125']],
     ['p 1 oz zinc', ['AZ-P100']],
     ['póster guía', ['AZ-CHART']],
@@ -94,6 +109,28 @@ describe('typed text', () => {
       const expected = listExpected(({ category }) => category === 'adhesive');
       const actual = await findPartNumbers({ text });
       expect(actual.slice(0, expected.length).sort()).toEqual(expected);
+    },
+  );
+
+  test.each([
+    ['1 oz for alloy wheels', 'alloy'],
+    ['aluminum 1 oz', 'alloy'],
+    ['1 oz steel rim', 'steel'],
+    ['1 oz para rin de acero', 'steel'],
+  ] as const)(
+    '%j finds the 1 oz weights for %s rims',
+    async (text, rimType) => {
+      expect(await findPartNumbers({ text })).toEqual(
+        await findPartNumbers({ text: '1 oz', filters: { rimType } }),
+      );
+    },
+  );
+
+  test.each(['lead-free', 'lead free', 'non-lead', 'sin plomo'])(
+    '%j finds zinc and steel and no lead',
+    async phrase => {
+      const actual = await findPartNumbers({ text: `${phrase} p 1 oz` });
+      expect(actual).toEqual(['FS-P100', 'AZ-P100']);
     },
   );
 

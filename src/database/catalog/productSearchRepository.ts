@@ -7,7 +7,7 @@ import { toCompactKey } from '../../domain/searchText';
 import type { Database } from '../Database';
 import type { SqlExecutor } from '../sqlDriver';
 import { selectProducts } from './productRepository';
-import { createMatchExpression, LEAD_EXPRESSION } from './searchTokens';
+import { createMatchExpression, LEAD_EXPRESSION } from './searchExpression';
 
 export const SEARCH_PAGE_SIZE = 20;
 
@@ -90,7 +90,9 @@ async function getSearchContext(executor: SqlExecutor, text: string) {
   return {
     exactRowId,
     vocabulary: {
-      clipStyleCodes: JSON.parse(clipStyleCodes) as string[],
+      clipStyleKeys: new Set(
+        (JSON.parse(clipStyleCodes) as string[]).map(toCompactKey),
+      ),
       manufacturer,
     },
   };

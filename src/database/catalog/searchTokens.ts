@@ -10,19 +10,12 @@
  *
  * Text reaches a token only through splitWords, so it never holds FTS5 syntax.
  */
-import {
-  getLineName,
-  type Manufacturer,
-  type Material,
-  type Product,
-  type ProductCategory,
-} from '../../domain/catalog';
+import type { Material, Product, ProductCategory } from '../../domain/catalog';
+import { isSuitableForRim, RIMS } from '../../domain/fitment';
 import {
   parseSearchTerms,
   type ProductFilters,
-  type ProductSearch,
   type SearchTerm,
-  toTypedBarcodeKey,
 } from '../../domain/searchQuery';
 import { splitWords, toCompactKey } from '../../domain/searchText';
 import { getStampedMeasure } from '../../domain/weight';
@@ -42,10 +35,13 @@ const MATERIAL_SYNONYMS: Record<Material, string> = {
   'n/a': '',
 };
 
-const EVERY_PRODUCT_TOKEN = ':all';
+export const EVERY_PRODUCT_TOKEN = ':all';
 const MIN_SUFFIX_LENGTH = 2;
 
-function toFilterToken(name: keyof ProductFilters, value: string): string {
+export function toFilterToken(
+  name: keyof ProductFilters,
+  value: string,
+): string {
   // Hexadecimal keeps the style codes `I-7` and `I7` distinct.
   const encodedValue =
     name === 'clipStyleCode'
@@ -54,17 +50,17 @@ function toFilterToken(name: keyof ProductFilters, value: string): string {
   return `:${name}:${encodedValue}`;
 }
 
-function toIdentifierToken(identifier: string): string {
+export function toIdentifierToken(identifier: string): string {
   return `#${toCompactKey(identifier)}`;
 }
 
-function toSizeToken(size: { amount: number; unit?: string }): string {
+export function toSizeToken(size: { amount: number; unit?: string }): string {
   return size.amount.toFixed(2) + (size.unit ?? '');
 }
 
 /** Returns the space-separated tokens under which `product` is found. */
 export function createSearchTokens(product: Product): string {
-  const { category, clipStyleCode, line, material, rimTypes } = product;
+  const { category, clipStyleCode, line, material } = product;
   const tokens = [
     EVERY_PRODUCT_TOKEN,
     toFilterToken('category', category),
@@ -98,9 +94,9 @@ export function createSearchTokens(product: Product): string {
       toFilterToken('material', material),
     );
   }
-  for (const rimType of ['steel', 'alloy'] as const) {
-    if (rimTypes.includes(rimType) || rimTypes.includes('any')) {
-      tokens.push(toFilterToken('rimType', rimType));
+  for (const rim of RIMS) {
+    if (isSuitableForRim(product, rim)) {
+      tokens.push(toFilterToken('rimType', rim));
     }
   }
   return tokens.join(' ');
@@ -112,82 +108,4 @@ function listTermTokens(term: SearchTerm): string[] {
   }
   const { words } = term;
   return words.length > 1 ? [...words, words.join('')] : words;
-}
-
-/** The catalog data that gives a typed word its meaning. */
-export interface SearchVocabulary {
-  clipStyleCodes: string[];
-  manufacturer: Manufacturer;
-}
-
-export const LEAD_EXPRESSION = `"${toFilterToken('material', 'lead')}"`;
-
-/** Returns the FTS5 expression for the text and filters of a search. */
-export function createMatchExpression(
-  { text, filters }: Pick<ProductSearch, 'text' | 'filters'>,
-  vocabulary: SearchVocabulary,
-): string {
-  const conditions = Object.entries(filters).flatMap(([name, value]) =>
-    value ? `"${toFilterToken(name as keyof ProductFilters, value)}"` : [],
-  );
-  if (text.trim() !== '') {
-    const termExpressions = parseSearchTerms(text).map(term =>
-      createTermExpression(term, vocabulary),
-    );
-    conditions.push(
-      joinExpressions('OR', [
-        ...(termExpressions.length > 0
-          ? [joinExpressions('AND', termExpressions)]
-          : []),
-        `"${toIdentifierToken(text)}"`,
-        `"${toIdentifierToken(toTypedBarcodeKey(text))}"`,
-      ]),
-    );
-  }
-  return conditions.length > 0
-    ? joinExpressions('AND', conditions)
-    : `"${EVERY_PRODUCT_TOKEN}"`;
-}
-
-function createTermExpression(
-  term: SearchTerm,
-  { clipStyleCodes, manufacturer }: SearchVocabulary,
-): string {
-  if (term.kind === 'size') {
-    // Without a unit, `1.2` can be the keystroke before `1.25`.
-    const token = toSizeToken(term);
-    return term.unit ? `"${token}"` : `"${token.replace(/0$/, '')}"*`;
-  }
-  const key = term.words.join('');
-  if (clipStyleCodes.some(code => toCompactKey(code) === key)) {
-    // As a prefix, the style `t` would also match `tape` and `tool`.
-    return `"${key}"`;
-  }
-  const alternatives = [`"${key}"*`];
-  if (term.words.length > 1 && !/\d/.test(key)) {
-    alternatives.push(
-      joinExpressions(
-        'AND',
-        term.words.map((word, index, { length }) =>
-          index === length - 1 && word.length > 2 ? `"${word}"*` : `"${word}"`,
-        ),
-      ),
-    );
-  }
-  // A line's name can change without its products, so it is not in the index.
-  for (const line of ['lineA', 'lineB'] as const) {
-    const lineName = getLineName(manufacturer, line);
-    const lineWords = [...splitWords(lineName), toCompactKey(lineName)];
-    if (lineWords.some(word => word.startsWith(key))) {
-      alternatives.push(`"${toFilterToken('line', line)}"`);
-    }
-  }
-  return joinExpressions('OR', alternatives);
-}
-
-function joinExpressions(
-  operator: 'AND' | 'OR',
-  expressions: string[],
-): string {
-  return `(${[...new Set(expressions)].join(` ${operator} `)})`;
 }
