@@ -8,7 +8,7 @@ import { CrashBoundary } from './components/app/CrashBoundary';
 import { QueryProvider } from './components/app/QueryProvider';
 import { StartupGate } from './components/app/StartupGate';
 import { DialogProvider, ToastProvider } from './components/ui';
-import { useCatalogLifecycle } from './hooks/useCatalogSync';
+import { useCatalogLifecycle } from './hooks/useCatalogLifecycle';
 import { createI18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppDependencies } from './services/dependencies';

@@ -1,4 +1,3 @@
-import { CatalogSync } from './CatalogSync';
 import {
   createObservedSqlDriver,
   getSampleProduct,
@@ -10,6 +9,7 @@ import {
 import { openSyncedCatalog, SYNCED_AT } from '../../test/openSyncedCatalog';
 import { getCatalogStatus } from '../database/catalog/catalogStatusRepository';
 import { findProductByCode } from '../database/catalog/productRepository';
+import { CatalogSync, RETRY_INTERVAL_MS } from './CatalogSync';
 
 async function createSync(api = createFakeCatalogApi()) {
   const database = await openSyncedCatalog();
@@ -103,4 +103,42 @@ test('a failed write is a storage failure', async () => {
   const sync = new CatalogSync(database, createFakeCatalogApi({ version: 2 }));
 
   expect(await sync.refresh()).toBe('storage');
+});
+
+describe('live updates', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('retry an announced version whose download failed', async () => {
+    const { api, sync, database, getChanges } = await createSync();
+    sync.startLiveUpdates();
+    getChanges.mockRejectedValueOnce(new Error('connection reset'));
+    api.publish({});
+
+    await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+
+    expect(await getCatalogStatus(database)).toMatchObject({ version: 2 });
+  });
+
+  test('make only the first request while the catalog is current', async () => {
+    const { api, sync } = await createSync();
+    const getVersion = jest.spyOn(api, 'getVersion');
+    sync.startLiveUpdates();
+
+    await jest.advanceTimersByTimeAsync(10 * RETRY_INTERVAL_MS);
+
+    expect(getVersion).toHaveBeenCalledTimes(1);
+  });
+
+  test('do not retry once they are stopped', async () => {
+    const { api, sync } = await createSync(
+      createFakeCatalogApi({ isUnreachable: true }),
+    );
+    const getVersion = jest.spyOn(api, 'getVersion');
+    sync.startLiveUpdates()();
+
+    await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+
+    expect(getVersion).toHaveBeenCalledTimes(1);
+  });
 });

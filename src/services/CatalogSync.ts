@@ -1,4 +1,3 @@
-import type { CatalogApi } from './catalogApi';
 import { applyCatalogChanges } from '../database/catalog/applyCatalogChanges';
 import {
   getCatalogStatus,
@@ -6,6 +5,9 @@ import {
 } from '../database/catalog/catalogStatusRepository';
 import type { Database } from '../database/Database';
 import { type CatalogVersion, isSameVersion } from '../domain/catalog';
+import type { CatalogApi } from './catalogApi';
+
+export const RETRY_INTERVAL_MS = 60_000;
 
 /** `network` covers every response that is missing, refused or malformed. */
 export type SyncFailure = 'network' | 'storage';
@@ -54,6 +56,26 @@ export class CatalogSync {
   refresh(): Promise<SyncFailure | null> {
     this.runningSync ??= this.syncUntilCurrent();
     return this.runningSync;
+  }
+
+  /**
+   * Syncs now and on each announcement until the returned function is called.
+   * The server announces a version once, so a failed download is retried.
+   */
+  startLiveUpdates(): () => void {
+    void this.refresh();
+    const unsubscribe = this.api.subscribeToVersions(
+      version => void this.handleAnnouncement(version),
+    );
+    const retryTimer = setInterval(() => {
+      if (this.state.failure === 'network') {
+        void this.refresh();
+      }
+    }, RETRY_INTERVAL_MS);
+    return () => {
+      clearInterval(retryTimer);
+      unsubscribe();
+    };
   }
 
   /** Syncs to a pushed `version`, after the running sync if there is one. */

@@ -1,27 +1,48 @@
 /** @jest-environment node */
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import { setTimeout as delay } from 'node:timers/promises';
 
-import { createCatalogApi } from './catalogApi';
-import { CatalogSync } from './CatalogSync';
 import { sampleSnapshot } from '../../test/fakes/fakeCatalogApi';
 import { openSyncedCatalog, SYNCED_AT } from '../../test/openSyncedCatalog';
 import { startLoopbackServer } from '../../test/startLoopbackServer';
 import { getCatalogStatus } from '../database/catalog/catalogStatusRepository';
 import { findProductByCode } from '../database/catalog/productRepository';
+import { createCatalogApi } from './catalogApi';
+import { CatalogSync } from './CatalogSync';
+import { RESPONSE_TIMEOUT_MS } from './httpClient';
 
 type SendResponse = (
   response: ServerResponse,
   request: IncomingMessage,
 ) => unknown;
 
-const IDLE_TIMEOUT_MS = 3000;
 const nextVersion = { version: 2, revisionId: 'next' };
 const nextBody = JSON.stringify({
   ...sampleSnapshot,
   ...nextVersion,
   products: [],
 });
+
+let sync: CatalogSync;
+
+// Sockets need the real nextTick and setImmediate.
+beforeEach(() =>
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }),
+);
+afterEach(() => jest.useRealTimers());
+
+/** Writes `chunk`, waits until the client has it, then advances the clock. */
+async function writeAndPause(
+  response: ServerResponse,
+  chunk: string,
+  pauseMs: number,
+) {
+  const { progress } = sync.getState();
+  await new Promise<void>(resolve => {
+    sync.subscribe(() => sync.getState().progress !== progress && resolve());
+    response.write(chunk);
+  });
+  jest.advanceTimersByTime(pauseMs);
+}
 
 async function syncFromServer(
   sendCatalog: SendResponse,
@@ -35,8 +56,8 @@ async function syncFromServer(
     ),
   );
   const database = await openSyncedCatalog();
-  const api = createCatalogApi(server.baseUrl, IDLE_TIMEOUT_MS);
-  const failure = await new CatalogSync(database, api).refresh();
+  sync = new CatalogSync(database, createCatalogApi(server.baseUrl));
+  const failure = await sync.refresh();
   await server.close();
   return {
     failure,
@@ -60,8 +81,9 @@ const faults: Record<string, SendResponse> = {
   'JSON of another shape': response => response.end('{"ok":true}'),
   'a dropped connection': response =>
     response.write(nextBody.slice(0, 500), () => response.destroy()),
-  'no response': () => undefined,
-  'a stalled download': response => response.write(nextBody.slice(0, 500)),
+  'no response': () => jest.advanceTimersByTime(RESPONSE_TIMEOUT_MS),
+  'a stalled download': response =>
+    writeAndPause(response, nextBody.slice(0, 500), RESPONSE_TIMEOUT_MS),
 };
 
 test.each(Object.entries(faults))(
@@ -80,14 +102,11 @@ test("a captive portal's page is not a version", async () => {
 });
 
 test('a download that progresses outlasts the timeout', async () => {
-  const chunkCount = 20;
-  const chunkLength = Math.ceil(nextBody.length / chunkCount);
   const actual = await syncFromServer(async response => {
-    for (let index = 0; index < nextBody.length; index += chunkLength) {
-      response.write(nextBody.slice(index, index + chunkLength));
-      await delay((1.5 * IDLE_TIMEOUT_MS) / chunkCount);
+    for (const chunk of [nextBody.slice(0, 500), nextBody.slice(500, 1000)]) {
+      await writeAndPause(response, chunk, RESPONSE_TIMEOUT_MS - 1);
     }
-    response.end();
+    response.end(nextBody.slice(1000));
   });
   expect(actual).toMatchObject({
     failure: null,

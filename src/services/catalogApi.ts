@@ -1,7 +1,7 @@
+import type { CatalogChanges, CatalogVersion } from '../domain/catalog';
 import { subscribeToCatalogEvents } from './catalogEvents';
 import { parseCatalogChanges, parseCatalogVersion } from './catalogResponse';
 import { createHttpClient, RESPONSE_TIMEOUT_MS } from './httpClient';
-import type { CatalogChanges, CatalogVersion } from '../domain/catalog';
 
 export interface CatalogApi {
   getVersion(): Promise<CatalogVersion>;
@@ -23,11 +23,8 @@ export function joinImageUrl(baseUrl: string, url: string): string {
   return url.startsWith('/') ? baseUrl.replace(/\/+$/, '') + url : url;
 }
 
-/** A download fails after `idleTimeoutMs` without data, however long it runs. */
-export function createCatalogApi(
-  baseUrl: string,
-  idleTimeoutMs = RESPONSE_TIMEOUT_MS,
-): CatalogApi {
+/** A download fails after RESPONSE_TIMEOUT_MS without data, however long it runs. */
+export function createCatalogApi(baseUrl: string): CatalogApi {
   const httpClient = createHttpClient(baseUrl);
   const eventsUrl = httpClient
     .getUri({ url: '/catalog/events' })
@@ -40,7 +37,7 @@ export function createCatalogApi(
     },
 
     async getChanges(since, onProgress) {
-      const idleTimeout = startIdleTimeout(idleTimeoutMs);
+      const idleTimeout = startIdleTimeout(RESPONSE_TIMEOUT_MS);
       let progressEventCount = 0;
       try {
         const response = await httpClient.get<unknown>('/catalog', {
