@@ -6,6 +6,14 @@ import Sqlite from 'better-sqlite3';
 
 import type { SqlDriver, SqlValue } from '../../src/database/sqlDriver';
 
+const openedDatabases: Sqlite.Database[] = [];
+
+// Node closes each open database as it exits, which takes longer than Jest waits
+// for a worker. Benchmarks and fault scenarios load this file outside Jest.
+if (typeof afterAll === 'function') {
+  afterAll(() => openedDatabases.forEach(database => database.close()));
+}
+
 /** Real SQLite for Node, with its files in `directory`. */
 export function createNodeSqlDriver(
   directory = mkdtempSync(
@@ -15,6 +23,7 @@ export function createNodeSqlDriver(
   return {
     async open(fileName) {
       const database = new Sqlite(path.join(directory, fileName));
+      openedDatabases.push(database);
       return {
         async exec(sql) {
           database.exec(sql);
