@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { createContext } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';
@@ -16,4 +17,12 @@ export const ToastContext = createContext<ShowToast | null>(null);
 
 export function useShowToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastProvider');
+}
+
+export function createSaveFailureToast(t: TFunction): ToastContent {
+  return {
+    tone: 'error',
+    title: t('common.saveFailed.title'),
+    message: t('common.saveFailed.message'),
+  };
 }

@@ -1,5 +1,6 @@
 import type { Product } from './catalog';
 import { encodeCode128 } from './code128';
+import { collapseWhitespace } from './text';
 import { formatStampedWeight } from './weight';
 
 export interface BinLabel {
@@ -26,7 +27,7 @@ export function layOutLabel({ product, code }: BinLabel) {
     : partNumber;
   const shortName =
     name.length > MAX_NAME_LENGTH
-      ? `${name.slice(0, MAX_NAME_LENGTH - 1)}…`
+      ? `${collapseWhitespace(name.slice(0, MAX_NAME_LENGTH - 1))}…`
       : name;
   return {
     lines: [

@@ -3,6 +3,7 @@ import { isValidEmail } from './email';
 it.each([
   'orders@example.com',
   ' Orders+west@mail.example.com ',
+  '\u202aorders@example.com\u202c',
   "o'neil@example.com",
 ])('accepts %j', text => {
   expect(isValidEmail(text)).toBe(true);

@@ -1,5 +1,7 @@
 import { maxLength, pipe, regex, rfcEmail, safeParse, string } from 'valibot';
 
+import { collapseWhitespace } from './text';
+
 export const MAX_EMAIL_LENGTH = 254;
 
 const emailSchema = pipe(
@@ -10,7 +12,9 @@ const emailSchema = pipe(
   regex(/@.+\.[^.]{2,}$/),
 );
 
-/** True when `text`, without surrounding whitespace, is exactly one address. */
+/** True when `text`, as the order email would carry it, is exactly one address. */
 export function isValidEmail(text: string): boolean {
-  return safeParse(emailSchema, text.trim(), { abortPipeEarly: true }).success;
+  return safeParse(emailSchema, collapseWhitespace(text), {
+    abortPipeEarly: true,
+  }).success;
 }

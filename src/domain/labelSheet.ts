@@ -3,12 +3,12 @@ import { escapeUTF8 } from 'entities/escape';
 import { LABEL_SIZE, layOutLabel, type BinLabel } from './binLabel';
 
 /** In points. */
-const paperSizes = {
+const PAPER_SIZES = {
   letter: { width: 612, height: 792 },
   a4: { width: 595, height: 842 },
 };
 
-export type PaperSize = keyof typeof paperSizes;
+export type PaperSize = keyof typeof PAPER_SIZES;
 
 export interface LabelSheet {
   html: string;
@@ -54,7 +54,7 @@ export function buildLabelSheet(
   labels: BinLabel[],
   paperSize: PaperSize,
 ): LabelSheet {
-  const { width, height } = paperSizes[paperSize];
+  const { width, height } = PAPER_SIZES[paperSize];
   const left = (width - GRID_WIDTH) / 2;
   const top = (height - GRID_HEIGHT) / 2;
   const viewBox = [-left, -top, width, top + GRID_HEIGHT + GAP].join(' ');

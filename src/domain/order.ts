@@ -1,8 +1,5 @@
-import {
-  collapseWhitespace,
-  type OrderItem,
-  type OrderLine,
-} from './orderLine';
+import type { OrderItem, OrderLine } from './orderLine';
+import { collapseWhitespace } from './text';
 
 export const MAX_HEADER_FIELD_LENGTH = 100;
 export const MAX_LIST_NAME_LENGTH = 60;

@@ -1,5 +1,4 @@
 import type { Order } from './order';
-import { getUsualQuantity, groupLinesByKey } from './orderHabits';
 import {
   findItemProduct,
   getItemKey,
@@ -7,6 +6,7 @@ import {
   type OrderItem,
   type ProductLookup,
 } from './orderLine';
+import { getUsualQuantity, groupLinesByKey } from './orderStatistics';
 
 const DUPLICATE_WINDOW_MS = 24 * 60 * 60 * 1000;
 const UNUSUAL_QUANTITY_FACTOR = 4;

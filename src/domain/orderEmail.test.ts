@@ -1,8 +1,8 @@
 import { parse } from 'papaparse';
 
+import { buildLine, buildOrder, sampleHeader } from '../../test/orderFixtures';
 import type { OrderHeader } from './order';
 import { buildOrderEmail } from './orderEmail';
-import { buildLine, buildOrder, sampleHeader } from '../../test/orderFixtures';
 
 const lines = [
   buildLine('AZ-MC050', { name: 'MC zinc, 0.50 oz', quantity: 4 }),
@@ -24,6 +24,10 @@ describe('the subject', () => {
   it.each([
     [{}, 'Wheel weight order – Northside Tire – PO-1182'],
     [{ poReference: ' ' }, 'Wheel weight order – Northside Tire – 2026-03-02'],
+    [
+      { poReference: '\u200b\u0000' },
+      'Wheel weight order – Northside Tire – 2026-03-02',
+    ],
     [{ shopName: '' }, 'Wheel weight order – PO-1182'],
     [
       { shopName: 'A\r\nBcc: x@example.com', poReference: '1\u20282' },

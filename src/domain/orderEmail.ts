@@ -1,7 +1,8 @@
 import { unparse } from 'papaparse';
 
 import { normalizeHeader, type Order, type OrderHeader } from './order';
-import { collapseWhitespace, getTotals, type OrderItem } from './orderLine';
+import { getTotals, type OrderItem } from './orderLine';
+import { collapseWhitespace } from './text';
 
 export interface TextFile {
   /** A file name without directory separators. */

@@ -1,5 +1,6 @@
 import { normalizeBarcode } from './barcode';
 import type { Product } from './catalog';
+import { collapseWhitespace } from './text';
 
 export const MIN_QUANTITY = 1;
 export const MAX_QUANTITY = 999;
@@ -24,20 +25,20 @@ export interface OrderLine extends OrderItem {
   addedAt: string;
 }
 
+/** What identifies an item's product in the catalog. */
+export type ProductReference = Pick<OrderItem, 'productId' | 'partNumber'>;
+
 export interface OrderTotals {
   lineCount: number;
   totalBoxes: number;
 }
 
 /**
- * The catalog's record for each product id: null when the product was deleted,
- * and no entry while the catalog cannot tell.
+ * The catalog's record for each product id, with no entry while the catalog
+ * cannot tell. For a deleted product it is the product that now has its part
+ * number, or null.
  */
 export type ProductLookup = ReadonlyMap<string, Product | null>;
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\u0085]+/g, ' ').trim();
-}
 
 export function createProductItem(
   product: Pick<Product, 'id' | 'partNumber' | 'name'>,
@@ -68,6 +69,13 @@ export function getItemKey(item: OrderItem): string {
     : `product:${item.productId}`;
 }
 
+export function isSamePartNumber(
+  first: Pick<OrderItem, 'partNumber'>,
+  second: Pick<OrderItem, 'partNumber'>,
+): boolean {
+  return first.partNumber.toUpperCase() === second.partNumber.toUpperCase();
+}
+
 export function getTotals(items: readonly OrderItem[]): OrderTotals {
   return {
     lineCount: items.length,
@@ -88,6 +96,17 @@ export function findItemProduct(
   return item.productId === undefined
     ? undefined
     : products.get(item.productId);
+}
+
+/** Gives `item` its product's current id, part number and name, when known. */
+export function refreshItem(
+  item: OrderItem,
+  products: ProductLookup,
+): OrderItem {
+  const product = findItemProduct(item, products);
+  return product
+    ? { ...createProductItem(product, item.quantity), note: item.note }
+    : item;
 }
 
 /** `product` is a result of `findItemProduct`. */

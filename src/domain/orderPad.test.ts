@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { buildLine, buildLines } from '../../test/orderFixtures';
 import { createFreeTextItem, getItemKey, getTotals } from './orderLine';
 import {
   adjustLineQuantity,
@@ -7,10 +8,10 @@ import {
   mergeLines,
   type Pad,
   removeLine,
+  revertAddition,
   setLineQuantity,
   subtractQuantities,
 } from './orderPad';
-import { buildLine, buildLines } from '../../test/orderFixtures';
 
 const createPad = (lines = buildLines(3)) => appendLines([], lines).lines;
 const listQuantities = (pad: Pad) => pad.map(line => line.quantity);
@@ -33,6 +34,15 @@ describe('appendLines', () => {
       partNumber: 'PART-1',
       name: 'Weight PART-1',
     });
+  });
+
+  it('merges a re-created product into the line with its part number', () => {
+    const actual = appendLines(createPad([buildLine('A')]), [
+      buildLine('A', { id: 'new', productId: 'new-id' }),
+    ]).lines;
+    expect(actual).toMatchObject([
+      { id: 'line-A', productId: 'new-id', quantity: 2 },
+    ]);
   });
 
   it('keeps the note on the pad when a merged line has another', () => {
@@ -99,6 +109,20 @@ describe('setLineQuantity', () => {
     expect(() => setLineQuantity(createPad(), 'line-PART-1', NaN)).toThrow(
       'quantity is NaN',
     );
+  });
+});
+
+describe('revertAddition of 10 boxes to a line of 2', () => {
+  it.each([
+    [12, 2],
+    [15, 5],
+    [5, 2],
+    [1, 1],
+  ])('turns a quantity of %d into %d', (currentQuantity, expected) => {
+    const pad = createPad([buildLine('A', { quantity: 12 })]);
+    const editedPad = setLineQuantity(pad, 'line-A', currentQuantity).lines;
+    const actual = revertAddition(editedPad, pad[0]!, 10).lines;
+    expect(listQuantities(actual)).toEqual([expected]);
   });
 });
 

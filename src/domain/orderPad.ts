@@ -1,7 +1,9 @@
 import {
   getItemKey,
+  isSamePartNumber,
   MAX_QUANTITY,
   MIN_QUANTITY,
+  type OrderItem,
   type OrderLine,
 } from './orderLine';
 
@@ -31,26 +33,45 @@ function clampQuantity(quantity: number): number {
   return Math.min(MAX_QUANTITY, Math.max(MIN_QUANTITY, Math.trunc(quantity)));
 }
 
+/** The line that `item` merges into. A re-created product has a new id and the same part number. */
+export function findItemLine(pad: Pad, item: OrderItem): PadLine | undefined {
+  if (item.productId === undefined) {
+    const key = getItemKey(item);
+    return pad.find(line => getItemKey(line) === key);
+  }
+  return (
+    pad.find(line => line.productId === item.productId) ??
+    pad.find(
+      line => line.productId !== undefined && isSamePartNumber(line, item),
+    )
+  );
+}
+
 /** Merges all of `lines` into `pad`, or none when they exceed MAX_LINE_COUNT. */
 export function mergeLines(pad: Pad, lines: Pad): PadEdit {
-  const linesByKey = new Map(pad.map(line => [getItemKey(line), line]));
+  let mergedLines = pad;
   let reachedLimit: PadEdit['reachedLimit'];
   for (const line of lines) {
-    const key = getItemKey(line);
-    const existing = linesByKey.get(key);
+    const existing = findItemLine(mergedLines, line);
     const quantity = clampQuantity(
       (existing?.quantity ?? 0) + clampQuantity(line.quantity),
     );
-    const note = existing?.note || line.note;
-    linesByKey.set(key, { ...(existing ?? line), quantity, note });
+    mergedLines = mergedLines
+      .filter(otherLine => otherLine !== existing)
+      .concat({
+        ...(existing ?? line),
+        productId: line.productId,
+        quantity,
+        note: existing?.note || line.note,
+      });
     if (quantity === MAX_QUANTITY) {
       reachedLimit = 'quantity';
     }
   }
-  if (linesByKey.size > MAX_LINE_COUNT) {
+  if (mergedLines.length > MAX_LINE_COUNT) {
     return { lines: pad, reachedLimit: 'lineCount' };
   }
-  return { lines: sortLines([...linesByKey.values()]), reachedLimit };
+  return { lines: sortLines(mergedLines), reachedLimit };
 }
 
 /** Merges `lines` into `pad`; new parts go to the end. */
@@ -104,6 +125,23 @@ export function setLineNote(pad: Pad, lineId: string, note: string): PadEdit {
 
 export function removeLine(pad: Pad, lineId: string): PadEdit {
   return { lines: pad.filter(line => line.id !== lineId) };
+}
+
+/**
+ * Takes back the addition that raised a line to `line.quantity`. After a later
+ * decrease, the line keeps at least the boxes that it had before the addition.
+ */
+export function revertAddition(
+  pad: Pad,
+  line: PadLine,
+  addedQuantity: number,
+): PadEdit {
+  const previousQuantity = line.quantity - addedQuantity;
+  const currentQuantity = pad.find(({ id }) => id === line.id)?.quantity ?? 0;
+  const remainingAddition = Math.max(0, currentQuantity - previousQuantity);
+  return subtractQuantities(pad, [
+    { id: line.id, quantity: Math.min(addedQuantity, remainingAddition) },
+  ]);
 }
 
 /** Subtracts each quantity from the line with that id; an emptied line goes. */

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const settingsStorageKey = 'rimwise.settings';
+export const SETTINGS_STORAGE_KEY = 'rimwise.settings';
 
 /** A missing or damaged field falls back to its default and leaves the others intact. */
 const settingsSchema = v.object({

@@ -1,3 +1,5 @@
+import { stripScanFraming } from './barcode';
+
 export const VIN_LENGTH = 17;
 
 const VIN_PATTERN = /^[A-HJ-NPR-Z0-9]{17}$/;
@@ -29,8 +31,7 @@ export function hasValidCheckDigit(vin: string): boolean {
  * with a valid check digit wins; otherwise the payload is ambiguous.
  */
 export function extractVin(payload: string): string | null {
-  const fields = payload
-    .replace(/^\][A-Za-z]\d/, '')
+  const fields = stripScanFraming(payload)
     .split(/[^A-Za-z0-9-]+/)
     .map(field => field.toUpperCase().replace(/^I/, ''));
   const candidates = [...new Set(fields)].filter(

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { removeInvisibleCharacters } from '../domain/text';
+
 export interface AutosavedText {
   value: string;
   /** `value` is on screen but not in storage. */
@@ -22,7 +24,8 @@ export function useAutosavedText(
 ): AutosavedText {
   const [draft, setDraft] = useState<{ text: string; hasFailed: boolean }>();
 
-  async function setValue(text: string) {
+  async function setValue(typedText: string) {
+    const text = removeInvisibleCharacters(typedText);
     const attempt = { text, hasFailed: draft?.hasFailed ?? false };
     setDraft(attempt);
     const isStored = await saveText(text);

@@ -8,9 +8,12 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { storeQueryData } from './storeQueryData';
 import { useDependencies } from '../context/DependenciesContext';
-import { type ToastContent, useShowToast } from '../context/ToastContext';
+import {
+  createSaveFailureToast,
+  type ToastContent,
+  useShowToast,
+} from '../context/ToastContext';
 import type { Database } from '../database/Database';
 import {
   editPad,
@@ -22,7 +25,6 @@ import {
   type AddedBy,
   createFreeTextItem,
   createProductItem,
-  getItemKey,
   getTotals,
   MAX_FREE_TEXT_LENGTH,
   MAX_QUANTITY,
@@ -33,16 +35,18 @@ import {
 import {
   adjustLineQuantity,
   appendLines,
+  findItemLine,
   MAX_LINE_COUNT,
   mergeLines,
   type Pad,
   type PadEdit,
   type PadLine,
   removeLine,
+  revertAddition,
   setLineNote,
   setLineQuantity,
-  subtractQuantities,
 } from '../domain/orderPad';
+import { storeQueryData } from './storeQueryData';
 
 export const padQueryKey = ['pad'];
 
@@ -103,11 +107,7 @@ function createPadActions(
   ): Promise<StoredPadEdit | null> {
     const result = await editPad(database, edit).catch(() => null);
     if (!result) {
-      showToast({
-        tone: 'error',
-        title: t('common.saveFailed.title'),
-        message: t('common.saveFailed.message'),
-      });
+      showToast(createSaveFailureToast(t));
       return null;
     }
     await storeQueryData(queryClient, padQueryKey, result.lines);
@@ -135,11 +135,11 @@ function createPadActions(
     const result = await applyEdit(pad =>
       appendLines(pad, [createLine(item, addedBy)]),
     );
-    const line = result && findLine(result.lines, item);
+    const line = result && findItemLine(result.lines, item);
     if (!line) {
       return null;
     }
-    const previousLine = findLine(result.previousLines, item);
+    const previousLine = findItemLine(result.previousLines, item);
     return {
       line,
       addedQuantity: line.quantity - (previousLine?.quantity ?? 0),
@@ -193,9 +193,7 @@ function createPadActions(
     },
 
     undoAddition: ({ line, addedQuantity }: PadAddition) =>
-      applyEdit(pad =>
-        subtractQuantities(pad, [{ id: line.id, quantity: addedQuantity }]),
-      ),
+      applyEdit(pad => revertAddition(pad, line, addedQuantity)),
 
     adjustQuantity: (lineId: string, delta: number) =>
       applyEdit(pad => adjustLineQuantity(pad, lineId, delta)),
@@ -226,9 +224,4 @@ function createPadActions(
 function createLine(item: OrderItem, addedBy: AddedBy) {
   const addedAt = new Date().toISOString();
   return { ...toOrderItem(item), id: randomUUID(), addedBy, addedAt };
-}
-
-function findLine(pad: Pad, item: OrderItem): PadLine | undefined {
-  const key = getItemKey(item);
-  return pad.find(line => getItemKey(line) === key);
 }

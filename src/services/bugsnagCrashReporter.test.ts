@@ -1,11 +1,11 @@
 import { startCrashReporter } from './bugsnagCrashReporter';
 
-const mockDeviceId = 'cjld2cjxh0000qzrmn831i7rn';
-const apiKey = '0123456789abcdef0123456789abcdef';
-const vin = '1HGCV1F37JA000001';
+const MOCK_DEVICE_ID = 'cjld2cjxh0000qzrmn831i7rn';
+const API_KEY = '0123456789abcdef0123456789abcdef';
+const VIN = '1HGCV1F37JA000001';
 
 jest.mock('expo-secure-store', () => ({
-  getItem: () => mockDeviceId,
+  getItem: () => MOCK_DEVICE_ID,
   setItem: jest.fn(),
 }));
 jest.mock('expo-crypto', () => ({
@@ -31,7 +31,7 @@ async function listRequestBodies(): Promise<string[]> {
 }
 
 async function reportError(error: unknown): Promise<string> {
-  startCrashReporter(apiKey).reportRenderError(error);
+  startCrashReporter(API_KEY).reportRenderError(error);
   const bodies = await listRequestBodies();
   expect(bodies).toHaveLength(1);
   return String(bodies[0]);
@@ -50,19 +50,22 @@ test('a report holds the error class and the stack', async () => {
 });
 
 test.each([
-  ['its message', new Error(`Cannot decode ${vin}`)],
+  ['its message', new Error(`Cannot decode ${VIN}`)],
   [
     'a later line of its message',
-    new Error(`Cannot decode\n  at ${vin} (bay:3:1)\n${vin}`),
+    new Error(`Cannot decode\n  at ${VIN} (bay:3:1)\n${VIN}`),
   ],
   [
     'a cause that is an error',
-    new Error('Lookup failed', { cause: new Error(vin) }),
+    new Error('Lookup failed', { cause: new Error(VIN) }),
   ],
-  ['a cause that is an object', new Error('Lookup failed', { cause: { vin } })],
-  ['a thrown string', vin],
+  [
+    'a cause that is an object',
+    new Error('Lookup failed', { cause: { vin: VIN } }),
+  ],
+  ['a thrown string', VIN],
 ])('a VIN in %s is not sent', async (_description, error) => {
-  expect(await reportError(error)).not.toContain(vin);
+  expect(await reportError(error)).not.toContain(VIN);
 });
 
 test('order content is not sent', async () => {
@@ -79,11 +82,11 @@ test('order content is not sent', async () => {
 });
 
 test('the device id is not sent', async () => {
-  expect(await reportError(new Error('broken'))).not.toContain(mockDeviceId);
+  expect(await reportError(new Error('broken'))).not.toContain(MOCK_DEVICE_ID);
 });
 
 test('a launch without an error sends nothing', async () => {
-  startCrashReporter(apiKey);
+  startCrashReporter(API_KEY);
 
   expect(await listRequestBodies()).toEqual([]);
 });

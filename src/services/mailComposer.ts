@@ -19,7 +19,7 @@ export interface MailComposer {
   compose(email: OrderEmail): Promise<MailOutcome>;
 }
 
-const iosOutcomes: Record<MailComposerStatus, MailOutcome> = {
+const IOS_OUTCOMES: Record<MailComposerStatus, MailOutcome> = {
   [MailComposerStatus.SENT]: 'sent',
   [MailComposerStatus.CANCELLED]: 'cancelled',
   [MailComposerStatus.SAVED]: 'cancelled',
@@ -46,7 +46,7 @@ export function createDeviceMailComposer(): MailComposer {
           () => 'unavailable',
         );
       }
-      return iosOutcomes[(await result).status];
+      return IOS_OUTCOMES[(await result).status];
     },
   };
 }

@@ -2,7 +2,7 @@ import { createInstance, type TFunction } from 'i18next';
 import type { Browser, Locator, Page } from 'playwright-core';
 
 import type { FakeDependencies } from '../../dev/createDevDependencies';
-import { settingsStorageKey, type Settings } from '../../src/domain/settings';
+import { SETTINGS_STORAGE_KEY, type Settings } from '../../src/domain/settings';
 import { en } from '../../src/i18n/en';
 import { es } from '../../src/i18n/es';
 import type { TabParamList } from '../../src/navigation/routes';
@@ -13,6 +13,7 @@ export interface AppPageOptions {
   width?: number;
   language?: 'en' | 'es';
   colorScheme?: 'light' | 'dark';
+  reducedMotion?: 'reduce';
   settings?: Partial<Settings>;
   permissions?: 'camera'[];
   /** Runs in the page before the app starts, so it can use no outer variable. */
@@ -39,6 +40,7 @@ export class AppPage {
       width = 390,
       language = 'en',
       colorScheme,
+      reducedMotion,
       permissions,
     } = options;
     const isSmallPhone = width < 360;
@@ -47,6 +49,7 @@ export class AppPage {
       deviceScaleFactor: 2,
       locale: `${language}-US`,
       colorScheme,
+      reducedMotion,
       permissions,
     });
     context.setDefaultTimeout(30_000);
@@ -107,7 +110,7 @@ function buildInitScript({ settings, prepare }: AppPageOptions): string {
   const statements = ['globalThis.__name = value => value;'];
   if (settings) {
     const json = JSON.stringify(JSON.stringify(settings));
-    statements.push(`localStorage['${settingsStorageKey}'] ??= ${json};`);
+    statements.push(`localStorage['${SETTINGS_STORAGE_KEY}'] ??= ${json};`);
   }
   if (prepare) {
     statements.push(`globalThis.prepareRimwise = ${prepare};`);

@@ -6,7 +6,10 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '../../context/ToastContext';
+import {
+  createSaveFailureToast,
+  useShowToast,
+} from '../../context/ToastContext';
 
 /** A failed mutation shows "Couldn't save" unless its meta has `isErrorHandled`. */
 export function QueryProvider({ children }: { children: ReactNode }) {
@@ -22,11 +25,7 @@ export function QueryProvider({ children }: { children: ReactNode }) {
         mutationCache: new MutationCache({
           onError(_error, _variables, _result, mutation) {
             if (!mutation.meta?.isErrorHandled) {
-              showToast({
-                tone: 'error',
-                title: i18n.t('common.saveFailed.title'),
-                message: i18n.t('common.saveFailed.message'),
-              });
+              showToast(createSaveFailureToast(i18n.t));
             }
           },
         }),

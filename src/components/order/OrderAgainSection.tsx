@@ -1,17 +1,18 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { rankOrderedProducts } from '../../domain/orderHabits';
+import { rankOrderedProducts } from '../../domain/orderStatistics';
 import {
-  createProductItem,
   findItemProduct,
   isDiscontinued,
+  refreshItem,
 } from '../../domain/orderLine';
 import { useRecentOrders } from '../../hooks/useOrderHistory';
 import { usePad, usePadActions } from '../../hooks/useOrderPad';
 import { useProductLookup } from '../../hooks/useProductLookup';
 import { useSettings } from '../../hooks/useSettings';
-import { Button, ListCard, Section, Text } from '../ui';
+import { ListCard, Section, Text } from '../ui';
+import { AddButton } from './AddButton';
 import { ItemCaption } from './ItemCaption';
 import { ItemRow } from './ItemRow';
 import { useOrderFormatter } from './useOrderFormatter';
@@ -37,19 +38,25 @@ export function OrderAgainSection() {
   const products = useProductLookup(rankedItems);
 
   const topProducts = rankedItems
-    .map(item => ({ item, product: findItemProduct(item, products) }))
+    .map(item => ({
+      item: refreshItem(item, products),
+      product: findItemProduct(item, products),
+    }))
     .filter(
       ({ product }) =>
         !isDiscontinued(product) &&
         !(leadFreeOnly && product?.material === 'lead'),
     )
+    // A re-created product can be in the history under both of its ids.
+    .filter(
+      ({ item }, index, entries) =>
+        entries.findIndex(entry => entry.item.productId === item.productId) ===
+        index,
+    )
     .slice(0, SUGGESTION_COUNT);
-  const suggestions = topProducts
-    .filter(({ item }) => !padProductIds.includes(item.productId))
-    .map(({ item, product }) => ({
-      product,
-      item: product ? createProductItem(product, item.quantity) : item,
-    }));
+  const suggestions = topProducts.filter(
+    ({ item }) => !padProductIds.includes(item.productId),
+  );
   const hasOtherLines =
     padProductIds.length > topProducts.length - suggestions.length;
   if (suggestions.length === 0 || hasOtherLines) {
@@ -75,10 +82,7 @@ export function OrderAgainSection() {
               </>
             }
             trailing={
-              <Button
-                variant="outlined"
-                size="small"
-                label={t('order.add')}
+              <AddButton
                 accessibilityLabel={t('order.addPart', {
                   part: item.partNumber,
                 })}

@@ -18,8 +18,8 @@ import { PadRow } from './PadRow';
 import { PadSummary } from './PadSummary';
 import { PadTools } from './PadTools';
 
-/** The part of a line that no edit changes. */
-export type LineReference = Pick<OrderLine, 'id' | 'productId'>;
+/** The part of a line that no quantity or note edit changes. */
+export type LineReference = Pick<OrderLine, 'id' | 'productId' | 'partNumber'>;
 
 /** A pad with lines: its rows, the order details and the send button. */
 export function PadEditor({ lines }: { lines: readonly LineReference[] }) {

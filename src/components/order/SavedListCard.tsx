@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SavedList } from '../../domain/order';
-import { spacing } from '../../theme';
-import { Button, ListCard, ListRow } from '../ui';
+import { spacing, useIsCompact, useIsSingleColumn } from '../../theme';
+import { ListCard, ListRow } from '../ui';
+import { AddButton } from './AddButton';
 import { useCopyToPad } from './useCopyToPad';
 import { useOrderFormatter } from './useOrderFormatter';
 
@@ -12,15 +13,17 @@ import { useOrderFormatter } from './useOrderFormatter';
 export function SavedListCard({ lists }: { lists: readonly SavedList[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const copyToPad = useCopyToPad();
+  const isCompact = useIsCompact();
+  const isSingleColumn = useIsSingleColumn();
+  const copyToPad = useCopyToPad(lists.flatMap(list => list.items));
   const { formatTotals } = useOrderFormatter();
   return (
     <ListCard>
       {lists.map(({ id, name, items }) => (
-        <View key={id} style={styles.row}>
-          <View style={styles.summary}>
+        <View key={id} style={isSingleColumn ? styles.column : styles.row}>
+          <View style={!isSingleColumn && styles.summary}>
             <ListRow
-              icon="format-list-bulleted"
+              icon={isCompact ? undefined : 'format-list-bulleted'}
               title={name}
               subtitle={formatTotals(items)}
               trailing={null}
@@ -29,10 +32,7 @@ export function SavedListCard({ lists }: { lists: readonly SavedList[] }) {
               }
             />
           </View>
-          <Button
-            variant="outlined"
-            size="small"
-            label={t('order.add')}
+          <AddButton
             accessibilityLabel={t('order.lists.addNamed', { name })}
             onPress={() => copyToPad(items)}
           />
@@ -44,5 +44,6 @@ export function SavedListCard({ lists }: { lists: readonly SavedList[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { paddingBottom: spacing.md },
   summary: { flex: 1 },
 });

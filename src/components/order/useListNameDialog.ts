@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_LIST_NAME_LENGTH, type SavedList } from '../../domain/order';
-import { collapseWhitespace } from '../../domain/orderLine';
+import { collapseWhitespace } from '../../domain/text';
 import { useSavedLists } from '../../hooks/useSavedLists';
 import { useDialog } from '../ui';
 

@@ -14,7 +14,7 @@ export function useOrderConfirmation() {
   const { formatTotals, formatDateTime } = useOrderFormatter();
   const { confirmOrder, discardOrder } = usePendingOrderActions();
 
-  /** An order that cannot be recorded stays pending until the next launch. */
+  /** An order that cannot be recorded stays pending until the next launch or send. */
   async function completeOrder(order: Order): Promise<void> {
     try {
       if (!(await confirmOrder(order.id))) {

@@ -4,7 +4,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../context/DependenciesContext';
-import { useShowToast } from '../../context/ToastContext';
+import {
+  createSaveFailureToast,
+  useShowToast,
+} from '../../context/ToastContext';
 import type { Order } from '../../domain/order';
 import { buildOrderEmail, type OrderEmail } from '../../domain/orderEmail';
 import { usePendingOrderActions } from '../../hooks/usePendingOrder';
@@ -17,7 +20,7 @@ export function useOrderSender(preview: Pick<Order, 'header' | 'lines'>) {
   const showToast = useShowToast();
   const { askConfirmation } = useDialog();
   const { mailComposer, fileSharer } = useDependencies();
-  const { saveOrder, discardOrder } = usePendingOrderActions();
+  const { getOrder, saveOrder, discardOrder } = usePendingOrderActions();
   const { completeOrder, askWhetherSent } = useOrderConfirmation();
   // State alone would let two taps in one frame through.
   const isSendingRef = useRef(false);
@@ -66,22 +69,26 @@ export function useOrderSender(preview: Pick<Order, 'header' | 'lines'>) {
     });
   }
 
+  /** An earlier order that was sent but not recorded would go out a second time. */
+  async function settleOrDeliverOrder() {
+    const unsettledOrder = await getOrder();
+    if (unsettledOrder) {
+      return askWhetherSent(unsettledOrder);
+    }
+    const sentAt = new Date().toISOString();
+    const order = { ...preview, id: randomUUID(), sentAt };
+    await saveOrder(order);
+    await deliverOrder(order);
+  }
+
   async function sendOrder() {
     if (isSendingRef.current) {
       return;
     }
     isSendingRef.current = true;
     setIsSending(true);
-    const sentAt = new Date().toISOString();
-    const order = { ...preview, id: randomUUID(), sentAt };
-    await saveOrder(order).then(
-      () => deliverOrder(order),
-      () =>
-        showToast({
-          tone: 'error',
-          title: t('common.saveFailed.title'),
-          message: t('common.saveFailed.message'),
-        }),
+    await settleOrDeliverOrder().catch(() =>
+      showToast(createSaveFailureToast(t)),
     );
     isSendingRef.current = false;
     setIsSending(false);

@@ -2,8 +2,10 @@ import { createObservedSqlDriver } from '../../../test/catalogFixtures';
 import { openSyncedCatalog } from '../../../test/openSyncedCatalog';
 import type { Database } from '../Database';
 import type { SqlValue } from '../sqlDriver';
+import { listBinLabels } from './binLabelRepository';
 import { getCatalogStatus } from './catalogStatusRepository';
 import { getFitmentResult } from './fitmentRepository';
+import { getProductLookup } from './productLookupRepository';
 import {
   findProductByCode,
   listProductsByClipStyle,
@@ -22,6 +24,11 @@ const reads: Record<string, (database: Database) => Promise<unknown>> = {
     getFitmentResult(database, { year: 2018, make: 'Honda', model: 'Accord' }),
   'a scanned part number': database => findProductByCode(database, 'AZ-MC125'),
   'products by id': database => listProductsByIds(database, ['az-mc125']),
+  "the pad's products": database =>
+    getProductLookup(database, [
+      { productId: 'az-mc125', partNumber: 'AZ-MC125' },
+    ]),
+  'bin labels': database => listBinLabels(database, ['az-mc125']),
   'a series': database => listProductsBySeries(database, 'MC coated zinc'),
   'a clip style': database => listProductsByClipStyle(database, 'MC'),
   'the universal adhesives': listUniversalAdhesives,

@@ -74,7 +74,8 @@ export function findProductByCode(
   return database.read(executor => selectProductByCode(executor, payload));
 }
 
-async function selectProductByCode(
+/** `findProductByCode` inside the caller's read. */
+export async function selectProductByCode(
   executor: SqlExecutor,
   payload: string,
 ): Promise<Product | null> {

@@ -1,5 +1,5 @@
 import type { HeaderEntry, HeaderField, OrderHeader } from '../../domain/order';
-import { collapseWhitespace } from '../../domain/orderLine';
+import { collapseWhitespace } from '../../domain/text';
 import type { Database } from '../Database';
 import type { SqlExecutor } from '../sqlDriver';
 

@@ -1,9 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
+import { canOpenURL, openURL } from 'expo-linking';
 
 import { fillField, pressButton, renderApp } from '../../../test/renderApp';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-linking', () => ({
+  openURL: jest.fn(async () => true),
+  canOpenURL: jest.fn(async () => false),
+}));
 
 const searchLabel = 'Search guides and contacts';
 
@@ -23,6 +26,7 @@ test('policies are listed apart from articles', async () => {
 test.each([
   ['title', 'señal'],
   ['text, without its accent', 'camion'],
+  ['title, typed as a plural', 'avisos'],
   ['tag', 'winterize'],
 ])('search finds an article by its %s', async (_field, text) => {
   const { catalogApi } = await renderApp({ tab: 'Knowledge' });
@@ -74,6 +78,18 @@ test.each([
   await pressButton(`${action} Order desk, All regions`);
 
   expect(openURL).toHaveBeenCalledWith(expected);
+});
+
+test('a cancelled call prompt shows no warning', async () => {
+  jest.mocked(openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
+  jest.mocked(canOpenURL).mockResolvedValueOnce(true);
+  await renderApp({ tab: 'Knowledge' });
+  await selectTab('Contacts');
+
+  await pressButton('Call Order desk, All regions');
+
+  expect(openURL).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText("This device can't make calls")).toBeNull();
 });
 
 test.each([

@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../navigation/routes';
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
   const query = useSentOrder(route.params.orderId);
-  const copyToPad = useCopyToPad();
+  const copyToPad = useCopyToPad(query.data?.lines ?? []);
   const { formatTotals } = useOrderFormatter();
   return (
     <Screen title={t('order.detail.title')}>

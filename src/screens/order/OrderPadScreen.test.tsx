@@ -84,6 +84,17 @@ describe('typed text', () => {
     expect(await screen.findByText('“Bin is empty”')).toBeOnTheScreen();
   });
 
+  it('keeps a pasted note without its invisible characters', async () => {
+    const app = await renderOrderPad({ lines: threeLines });
+    await pressButton('Add note for AZ-MC050');
+
+    await fillField('Note', 'Bay\u0000 2 🚚\ud83d');
+
+    await waitFor(async () =>
+      expect((await app.getStoredLines())[0]?.note).toBe('Bay 2 🚚'),
+    );
+  });
+
   it('keeps a header field through a restart', async () => {
     const { restartApp } = await renderOrderPad({ lines: threeLines });
     fireEvent.changeText(screen.getByLabelText('PO reference'), 'PO-77');

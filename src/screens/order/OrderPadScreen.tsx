@@ -59,5 +59,9 @@ function PadContent({ lines }: { lines: readonly LineReference[] }) {
 
 /** Omits quantities and notes, so editing them does not re-render the screen. */
 function selectLineReferences(pad: Pad): LineReference[] {
-  return pad.map(({ id, productId }) => ({ id, productId }));
+  return pad.map(({ id, productId, partNumber }) => ({
+    id,
+    productId,
+    partNumber,
+  }));
 }

@@ -17,7 +17,8 @@ import {
 } from '../../components/ui';
 import { useShowToast } from '../../context/ToastContext';
 import type { SavedList } from '../../domain/order';
-import { getProductIds } from '../../domain/orderLine';
+import { getProductIds, refreshItem } from '../../domain/orderLine';
+import { useProductLookup } from '../../hooks/useProductLookup';
 import {
   useDeleteList,
   useSavedList,
@@ -34,7 +35,9 @@ export function SavedListDetailScreen({
   const showToast = useShowToast();
   const { askConfirmation } = useDialog();
   const askForListName = useListNameDialog();
-  const copyToPad = useCopyToPad();
+  const items = query.data?.items ?? [];
+  const products = useProductLookup(items);
+  const copyToPad = useCopyToPad(items);
   const { formatTotals } = useOrderFormatter();
   const { mutate: saveList } = useSaveList();
   const { mutate: deleteList } = useDeleteList();
@@ -70,7 +73,9 @@ export function SavedListDetailScreen({
   }
 
   const list = query.data;
-  const productIds = getProductIds(list?.items ?? []);
+  const productIds = getProductIds(
+    items.map(item => refreshItem(item, products)),
+  );
   return (
     <Screen
       title={t('order.lists.detailTitle')}

@@ -237,6 +237,21 @@ describe('on a full disk', () => {
     expect(await getStoredState(app)).toEqual(keptState);
   });
 
+  it('asks about an unrecorded order instead of sending it again', async () => {
+    const app = await renderOrderPad({ lines: threeLines });
+    await openComposer();
+    app.setDiskFull(true);
+    await finishComposer('sent');
+    await pressButton('Later');
+    app.setDiskFull(false);
+
+    await pressButton('Open in mail app');
+    await pressButton('Yes, sent');
+
+    await screen.findByRole('heading', { name: 'Order sent' });
+    expect(fakeMailModules.composers).toHaveLength(1);
+  });
+
   it('records a sent order on a retry', async () => {
     const app = await renderOrderPad({ lines: threeLines });
     await openComposer();

@@ -1,5 +1,5 @@
-import { rankOrderedProducts } from './orderHabits';
 import { buildLine, buildOrder } from '../../test/orderFixtures';
+import { rankOrderedProducts } from './orderStatistics';
 
 describe('rankOrderedProducts', () => {
   it('puts the most often ordered product first', () => {
