@@ -5,15 +5,14 @@ import (
 	"testing"
 
 	"rimwise/server/internal/images"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func TestImageDirectoryReadsUploadsAndSamples(t *testing.T) {
 	sampleDirectory := t.TempDir()
 	samples, directory := newImageDirectory(sampleDirectory, t.TempDir()), newImageDirectory(t.TempDir(), sampleDirectory)
 	for expected, writer := range map[string]*imageDirectory{"sample": samples, "upload": directory} {
-		if err := writer.PutObject(t.Context(), "images/"+expected, []byte(expected)); err != nil {
-			t.Fatal(err)
-		}
+		assert.NoError(t, writer.PutObject(t.Context(), "images/"+expected, []byte(expected)))
 
 		actual, err := directory.GetObject(t.Context(), "images/"+expected)
 

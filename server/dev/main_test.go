@@ -41,9 +41,7 @@ func newTestSettings(t *testing.T) settings {
 func startDevServer(t *testing.T, settings settings) (client apitest.Client, stop func()) {
 	t.Helper()
 	output, err := os.Create(filepath.Join(t.TempDir(), "output"))
-	if err != nil {
-		t.Fatal(err)
-	}
+	assert.NoError(t, err)
 	ctx, cancel := context.WithCancel(t.Context())
 	var running sync.WaitGroup
 	running.Go(func() {
@@ -93,9 +91,7 @@ func TestSeededServer(t *testing.T) {
 
 func assertServesSampleCatalog(t *testing.T, client apitest.Client) {
 	expected, err := readJSONFile[api.CatalogChanges](sampleCatalogPath)
-	if err != nil {
-		t.Fatal(err)
-	}
+	assert.NoError(t, err)
 	actual := apitest.Decode[api.CatalogChanges](t, client.Get(t, "/catalog", "Accept-Encoding", "gzip"))
 
 	diff := cmp.Diff(expected, actual,
@@ -153,12 +149,8 @@ func TestSeedingLeavesAnEditedCatalogAlone(t *testing.T) {
 	store := mysql.NewCatalogStore(database)
 	edit := catalog.Records{Manufacturer: &catalog.Manufacturer{Name: "Edited", LineAName: "A", LineBName: "B"}}
 	expected, err := store.ApplyBatch(t.Context(), catalog.Batch{Editor: editorEmail, Upserts: edit}, catalog.ApplyOptions{})
-	if err != nil {
-		t.Fatal(err)
-	}
-	if err := seedCatalog(t.Context(), database, sampleCatalogPath); err != nil {
-		t.Fatal(err)
-	}
+	assert.NoError(t, err)
+	assert.NoError(t, seedCatalog(t.Context(), database, sampleCatalogPath))
 	if actual, err := store.GetVersion(t.Context()); err != nil || actual != expected.Version {
 		t.Errorf("actual version %+v, %v, expected %+v", actual, err, expected.Version)
 	}

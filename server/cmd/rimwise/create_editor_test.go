@@ -9,6 +9,7 @@ import (
 	"rimwise/server/internal/account"
 	"rimwise/server/internal/account/accounttest"
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 func runCreateEditorCommand(t *testing.T, input string, args ...string) error {
@@ -18,9 +19,7 @@ func runCreateEditorCommand(t *testing.T, input string, args ...string) error {
 func TestCreatedEditorSignsInWithTheLineFromStandardInput(t *testing.T) {
 	dsn := mysqltest.CreateDatabase(t)
 	t.Setenv("DATABASE_DSN", dsn)
-	if err := runCreateEditorCommand(t, accounttest.Password+"\r\n", "Editor@example.com"); err != nil {
-		t.Fatal(err)
-	}
+	assert.NoError(t, runCreateEditorCommand(t, accounttest.Password+"\r\n", "Editor@example.com"))
 
 	accounts, _ := accounttest.NewService(mysqltest.Connect(t, dsn))
 	if _, err := accounts.SignIn(t.Context(), "editor@example.com", accounttest.Password); err != nil {

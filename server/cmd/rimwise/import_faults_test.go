@@ -83,9 +83,8 @@ func TestKilledImportLeavesNoRows(t *testing.T) {
 }
 
 func TestMySQLCrashDuringAnImportLeavesNoRows(t *testing.T) {
-	databaseServer := testserver.StartMySQL(t)
-	t.Setenv("DATABASE_DSN", databaseServer.DSN)
-	dsn := mysqltest.CreateDatabase(t)
+	t.Parallel()
+	databaseServer, dsn := startMigratedMySQL(t)
 	db := mysqltest.Connect(t, dsn)
 	p, lock := startBlockedImport(t, dsn, db)
 

@@ -8,6 +8,7 @@ import (
 	"github.com/jmoiron/sqlx"
 
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const importProductsHeader = "partNumber,name,line,category,boxQty,clipStyleCode\n"
@@ -15,9 +16,7 @@ const importProductsHeader = "partNumber,name,line,category,boxQty,clipStyleCode
 func writeImportFile(t testing.TB, content string) string {
 	t.Helper()
 	path := filepath.Join(t.TempDir(), "import.csv")
-	if err := os.WriteFile(path, []byte(content), 0o600); err != nil {
-		t.Fatal(err)
-	}
+	assert.NoError(t, os.WriteFile(path, []byte(content), 0o600))
 	return path
 }
 

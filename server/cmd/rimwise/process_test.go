@@ -40,9 +40,7 @@ func startExecutable(t *testing.T, executablePath string, environment []string, 
 	command := exec.CommandContext(t.Context(), executablePath, args...)
 	command.Env = slices.Concat(environment, []string{runMainVariable + "=1", "GORACE=halt_on_error=1 atexit_sleep_ms=0"})
 	command.Stdout, command.Stderr = output, output
-	if err := command.Start(); err != nil {
-		t.Fatal(err)
-	}
+	assert.NoError(t, command.Start())
 
 	started := &process{command: command, outputPath: output.Name(), exited: make(chan struct{})}
 	go func() {

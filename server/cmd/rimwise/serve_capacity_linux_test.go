@@ -71,6 +71,7 @@ func readPeakMemoryBytes(t *testing.T, p *process) uint64 {
 }
 
 func TestServerWithALargeCatalogAnd5000Streams(t *testing.T) {
+	t.Parallel()
 	executablePath := buildProductionBinary(t)
 	dsn := mysqltest.CreateDatabase(t)
 	d := newDeployment(t, dsn)

@@ -8,14 +8,24 @@ import (
 	"testing"
 
 	"rimwise/server/api/apitest"
+	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
 	"rimwise/server/internal/testserver"
+	"rimwise/server/internal/testutil/assert"
 )
 
+// startMigratedMySQL starts a MySQL server that the test may stop, and returns the DSN of a migrated database on it.
+func startMigratedMySQL(t *testing.T) (*testserver.MySQL, string) {
+	t.Helper()
+	server := testserver.StartMySQL(t)
+	mysqltest.Connect(t, server.DSN+"mysql").MustExec("CREATE DATABASE rimwise")
+	assert.NoError(t, mysql.Migrate(t.Context(), server.DSN+"rimwise"))
+	return server, server.DSN + "rimwise"
+}
+
 func TestServerRecoversFromMySQLRestartsUnderLoad(t *testing.T) {
-	databaseServer := testserver.StartMySQL(t)
-	t.Setenv("DATABASE_DSN", databaseServer.DSN)
-	dsn := mysqltest.CreateDatabase(t)
+	t.Parallel()
+	databaseServer, dsn := startMigratedMySQL(t)
 	d := newDeployment(t, dsn)
 	d.startServer(t)
 	stream := d.OpenEventStream(t, nil)

@@ -14,6 +14,7 @@ import (
 	"rimwise/server/api/apitest"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const (
@@ -47,9 +48,7 @@ func TestPhoneAPIServesWithRedisS3AndSMTPUnreachable(t *testing.T) {
 	apitest.ReadEvent(t, stream)
 
 	expected, err := publishContacts(t.Context(), mysql.NewCatalogStore(mysqltest.Connect(t, dsn)), 1, "North")
-	if err != nil {
-		t.Fatal(err)
-	}
+	assert.NoError(t, err)
 	if actual := apitest.ReadEvent(t, stream); actual.RevisionID != expected.RevisionID {
 		t.Errorf("actual event %+v, expected %+v", actual, expected)
 	}

@@ -18,6 +18,7 @@ import (
 	"rimwise/server/api/apitest"
 	"rimwise/server/internal/mysql"
 	"rimwise/server/internal/mysql/mysqltest"
+	"rimwise/server/internal/testutil/assert"
 )
 
 const (
@@ -38,9 +39,7 @@ type syncLoad struct {
 func startSyncLoad(t *testing.T, client apitest.Client, dsn string) *syncLoad {
 	store := mysql.NewCatalogStore(mysqltest.Connect(t, dsn))
 	load := &syncLoad{}
-	if err := load.publishVersion(t.Context(), store); err != nil {
-		t.Fatal(err)
-	}
+	assert.NoError(t, load.publishVersion(t.Context(), store))
 
 	var workers sync.WaitGroup
 	t.Cleanup(workers.Wait)

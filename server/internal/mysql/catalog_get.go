@@ -58,7 +58,7 @@ func (store *CatalogStore) FindProductsByPartNumber(ctx context.Context, partNum
 func (store *CatalogStore) findProducts(
 	ctx context.Context, keyColumn string, keys []string, getKey func(catalog.Product) string,
 ) ([]catalog.Product, error) {
-	products, err := readConsistently(ctx, store.db, func(tx *sqlx.Tx) ([]catalog.Product, error) {
+	products, err := queryInSnapshot(ctx, store.db, func(tx *sqlx.Tx) ([]catalog.Product, error) {
 		return productTable.selectRecordsIn(ctx, tx, keyColumn, keys)
 	})
 	if err != nil {
@@ -92,7 +92,7 @@ func (store *CatalogStore) CountRecords(ctx context.Context) (catalog.RecordCoun
 }
 
 func getRecord[T catalog.Record](ctx context.Context, db *sqlx.DB, table recordTable[T], id string) (T, error) {
-	records, err := readConsistently(ctx, db, func(tx *sqlx.Tx) ([]T, error) {
+	records, err := queryInSnapshot(ctx, db, func(tx *sqlx.Tx) ([]T, error) {
 		return table.selectRecordsIn(ctx, tx, table.idColumn, []string{id})
 	})
 	if err != nil {

@@ -33,7 +33,7 @@ func (store *CatalogStore) ListContacts(ctx context.Context, query catalog.PageQ
 // ListRevisions returns a page of revisions, newest first. Search covers editor and summary.
 func (store *CatalogStore) ListRevisions(ctx context.Context, query catalog.PageQuery) (catalog.Page[catalog.Revision], error) {
 	where := matchSearchInColumns(query.Search, "editor, summary")
-	return readConsistently(ctx, store.db, func(tx *sqlx.Tx) (page catalog.Page[catalog.Revision], err error) {
+	return queryInSnapshot(ctx, store.db, func(tx *sqlx.Tx) (page catalog.Page[catalog.Revision], err error) {
 		if page.TotalCount, err = countRows(ctx, tx, "catalog_revisions", where); err != nil {
 			return page, err
 		}
@@ -50,7 +50,7 @@ func (store *CatalogStore) ListRevisions(ctx context.Context, query catalog.Page
 func listRecords[T catalog.Record](
 	ctx context.Context, db *sqlx.DB, table recordTable[T], where condition, query catalog.PageQuery,
 ) (catalog.Page[T], error) {
-	return readConsistently(ctx, db, func(tx *sqlx.Tx) (page catalog.Page[T], err error) {
+	return queryInSnapshot(ctx, db, func(tx *sqlx.Tx) (page catalog.Page[T], err error) {
 		orderBy := "ORDER BY " + table.sortOrder
 		statement := fmt.Sprintf("SELECT %s FROM %s WHERE %s %s %s", table.idColumn, table.name, where.sql, orderBy, formatLimit(query))
 		var ids []string

@@ -22,7 +22,7 @@ func (store *CatalogStore) ListRuleTrims(ctx context.Context, year int, makeName
 
 // ListVehicleRules returns the rules for a year, make and model, for every trim and rim type.
 func (store *CatalogStore) ListVehicleRules(ctx context.Context, year int, makeName, modelName string) ([]catalog.FitmentRule, error) {
-	return readConsistently(ctx, store.db, func(tx *sqlx.Tx) ([]catalog.FitmentRule, error) {
+	return queryInSnapshot(ctx, store.db, func(tx *sqlx.Tx) ([]catalog.FitmentRule, error) {
 		where := joinAnd(matchModel(makeName, modelName), matchYear(year))
 		return ruleTable.selectRecords(ctx, tx, where, "ORDER BY trim_key, rim_type, year_from, year_to")
 	})

@@ -77,7 +77,7 @@ func (store *ImportJobStore) GetJob(ctx context.Context, id string) (importer.Jo
 
 // GetJobFile returns the job's upload, or importer.ErrJobNotFound.
 func (store *ImportJobStore) GetJobFile(ctx context.Context, id string) (importer.File, error) {
-	return readConsistently(ctx, store.db, func(tx *sqlx.Tx) (file importer.File, err error) {
+	return queryInSnapshot(ctx, store.db, func(tx *sqlx.Tx) (file importer.File, err error) {
 		err = tx.QueryRowContext(ctx, "SELECT subject, file_name, encoding FROM import_jobs WHERE id = ?", id).
 			Scan(&file.Subject, &file.Name, &file.Encoding)
 		if err != nil {

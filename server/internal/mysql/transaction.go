@@ -12,8 +12,8 @@ import (
 // snapshotOptions makes all queries of a transaction see one database snapshot.
 var snapshotOptions = &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}
 
-// readConsistently returns what read finds in one database snapshot.
-func readConsistently[T any](ctx context.Context, db *sqlx.DB, read func(*sqlx.Tx) (T, error)) (T, error) {
+// queryInSnapshot returns what read finds in one database snapshot.
+func queryInSnapshot[T any](ctx context.Context, db *sqlx.DB, read func(*sqlx.Tx) (T, error)) (T, error) {
 	return runInTransaction(ctx, db, snapshotOptions, read)
 }
 
