@@ -6,6 +6,9 @@ import { setUpTests } from 'react-native-reanimated';
 import { fakeCamera } from '../fakes/fakeCamera';
 import { fakeMailModules } from '../fakes/fakeMailModules';
 
+// React records a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
