@@ -26,7 +26,9 @@ export const lightColors = {
   /** Sheets, dialogs and toasts. */
   overlay: '#ffffff',
   border: '#e5e7eb',
-  /** The outline of a field or a chip. */
+  /** The outline of a chip. */
+  borderMedium: '#cdd2db',
+  /** The outline of a field. */
   borderStrong: '#8d95a3',
   tabBar: '#e8ebf2',
   /** Segmented controls, skeletons, disabled buttons and pressed rows. */
@@ -54,6 +56,7 @@ export const darkColors: Colors = {
   surface: '#1d2226',
   overlay: '#1d2226',
   border: '#313840',
+  borderMedium: '#48515c',
   borderStrong: '#6f7885',
   tabBar: '#1d2226',
   track: '#2a3037',

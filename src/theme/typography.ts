@@ -36,6 +36,8 @@ function createTextStyle(
 }
 
 export const typography = {
+  /** The clip style, which is read at arm's length. */
+  hero: createTextStyle(fonts.extraBold, 40, 44, -1),
   display: createTextStyle(fonts.extraBold, 28, 32, -0.8),
   wordmark: createTextStyle(fonts.extraBold, 22, 28, -0.6),
   title: createTextStyle(fonts.semiBold, 22, 28, -0.3),

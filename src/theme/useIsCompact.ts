@@ -1,9 +1,20 @@
 import { useWindowDimensions } from 'react-native';
 
 const minimumRegularWidth = 350;
+const minimumTwoColumnWidth = 280;
 
-/** True when a narrow phone or large text leaves no room for side-by-side controls. */
-export function useIsCompact(): boolean {
+/** The window's width in points of unscaled text. */
+function useTextWidth(): number {
   const { width, fontScale } = useWindowDimensions();
-  return width / Math.max(fontScale, 1) < minimumRegularWidth;
+  return width / Math.max(fontScale, 1);
+}
+
+/** True when a narrow phone or large text leaves no room for decoration. */
+export function useIsCompact(): boolean {
+  return useTextWidth() < minimumRegularWidth;
+}
+
+/** True when large text leaves no room for a control beside text. */
+export function useIsSingleColumn(): boolean {
+  return useTextWidth() < minimumTwoColumnWidth;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCatalogStatus } from '../../hooks/useCatalogStatus';
 import { useCatalogSync } from '../../hooks/useCatalogSync';
-import { Button, QueryView, ScrollBody, StateMessage } from '../ui';
+import { Button, QueryView, StateView } from '../ui';
 import { SyncProgressBar } from './SyncProgressBar';
 
 interface CatalogGateProps {
@@ -24,29 +24,25 @@ export function CatalogGate({ skeleton, children }: CatalogGateProps) {
 function FirstDownloadState() {
   const { t } = useTranslation();
   const { isRefreshing, progress, failure, refresh } = useCatalogSync();
-  return (
-    <ScrollBody>
-      {failure && !isRefreshing ? (
-        <StateMessage
-          icon="cloud-off-outline"
-          title={t('catalog.sync.missing.title')}
-          message={t(`catalog.sync.missing.${failure}`)}
-        >
-          <Button
-            icon="download"
-            label={t('catalog.sync.missing.action')}
-            onPress={refresh}
-          />
-        </StateMessage>
-      ) : (
-        <StateMessage
-          icon="cloud-download-outline"
-          title={t('catalog.sync.first.title')}
-          message={t('catalog.sync.first.message')}
-        >
-          <SyncProgressBar progress={progress} />
-        </StateMessage>
-      )}
-    </ScrollBody>
+  return failure && !isRefreshing ? (
+    <StateView
+      icon="cloud-off-outline"
+      title={t('catalog.sync.missing.title')}
+      message={t(`catalog.sync.missing.${failure}`)}
+    >
+      <Button
+        icon="download"
+        label={t('catalog.sync.missing.action')}
+        onPress={refresh}
+      />
+    </StateView>
+  ) : (
+    <StateView
+      icon="cloud-download-outline"
+      title={t('catalog.sync.first.title')}
+      message={t('catalog.sync.first.message')}
+    >
+      <SyncProgressBar progress={progress} />
+    </StateView>
   );
 }

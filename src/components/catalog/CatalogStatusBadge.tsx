@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useCatalogStatus } from '../../hooks/useCatalogStatus';
 import { useCatalogSync } from '../../hooks/useCatalogSync';
-import { sizes } from '../../theme';
+import { maxFontScale, sizes } from '../../theme';
 import { Badge, Touchable } from '../ui';
 
 const appearances = {
@@ -38,7 +38,11 @@ export function CatalogStatusBadge() {
       onPress={refresh}
       style={styles.button}
     >
-      <Badge label={label} {...appearances[state]} />
+      <Badge
+        label={label}
+        maxFontSizeMultiplier={maxFontScale.bar}
+        {...appearances[state]}
+      />
     </Touchable>
   );
 }

@@ -7,7 +7,7 @@ import type { ProductFilters } from '../../domain/searchQuery';
 import { useClipStyles } from '../../hooks/useCatalogRecords';
 import { useCatalogStatus } from '../../hooks/useCatalogStatus';
 import { spacing } from '../../theme';
-import { Button, Chip, Section, Sheet } from '../ui';
+import { Button, ButtonRow, Chip, Section, Sheet } from '../ui';
 
 interface FilterGroup {
   name: Exclude<keyof ProductFilters, 'category'>;
@@ -105,19 +105,18 @@ export function FilterBar({ filters, resultCount, onChange }: FilterBarProps) {
         title={t('catalog.filters.title')}
         onClose={() => setIsSheetOpen(false)}
         footer={
-          <View style={styles.footer}>
+          <ButtonRow>
             <Button
-              label={t('catalog.filters.show', { count: resultCount })}
-              onPress={() => setIsSheetOpen(false)}
-            />
-            <Button
-              variant="text"
-              size="small"
+              variant="outlined"
               label={t('catalog.filters.clear')}
               isDisabled={activeGroups.length === 0}
               onPress={() => onChange({ category: filters.category })}
             />
-          </View>
+            <Button
+              label={t('catalog.filters.show', { count: resultCount })}
+              onPress={() => setIsSheetOpen(false)}
+            />
+          </ButtonRow>
         }
       >
         {groups.map(({ name, options }) => (
@@ -144,5 +143,4 @@ export function FilterBar({ filters, resultCount, onChange }: FilterBarProps) {
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm, padding: spacing.sm },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  footer: { gap: spacing.xs },
 });

@@ -73,7 +73,7 @@ export const ProductCard = memo(function ProductCard({
           {product.material === 'lead' && <LeadBadge />}
         </View>
       </Touchable>
-      <AddToPadControl product={product} addedBy="search" isFullWidth />
+      <AddToPadControl product={product} addedBy="search" />
       {isFull && <LineTag line={product.line} />}
     </View>
   );

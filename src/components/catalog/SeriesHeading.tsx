@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Product } from '../../domain/catalog';
 import { useLineName } from '../../hooks/useCatalogStatus';
-import { spacing, useIsCompact } from '../../theme';
+import { spacing, useIsCompact, useIsSingleColumn } from '../../theme';
 import { ProductThumbnail } from '../product/ProductImage';
 import { Button, Text } from '../ui';
 
@@ -18,13 +18,14 @@ export function SeriesHeading({ title, products }: SeriesHeadingProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const isSingleColumn = useIsSingleColumn();
   const middleProduct = products[Math.floor(products.length / 2)];
   const lineName = useLineName(middleProduct?.line);
   const sizeCount = t('catalog.sizeGrid.sizeCount', { count: products.length });
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, isSingleColumn && styles.stackedHeading]}>
       {!isCompact && <ProductThumbnail product={middleProduct} />}
-      <View style={styles.text}>
+      <View style={!isSingleColumn && styles.text}>
         <Text role="heading" variant="section">
           {title}
         </Text>
@@ -46,7 +47,7 @@ export function SeriesHeading({ title, products }: SeriesHeadingProps) {
             productIds: products.map(product => product.id),
           })
         }
-        style={styles.action}
+        style={!isSingleColumn && styles.action}
       />
     </View>
   );
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
+  stackedHeading: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
   text: { flex: 1 },
   action: { maxWidth: '45%' },
 });

@@ -2,14 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProductCard } from './ProductCard';
-import { SeriesHeading } from './SeriesHeading';
-import { useColumnCount } from './useCatalogLayout';
 import type { Product } from '../../domain/catalog';
 import { spacing } from '../../theme';
 import { PadPill, padPillClearance } from '../order/PadPill';
 import { HiddenLeadNotice } from '../product/HiddenLeadNotice';
 import { UnavailableState } from '../product/UnavailableState';
+import { ProductCard } from './ProductCard';
+import { SeriesHeading } from './SeriesHeading';
+import { useColumnCount } from './useCatalogLayout';
 
 type GridItem =
   | { kind: 'heading'; series: string | undefined; products: Product[] }
@@ -34,6 +34,18 @@ interface SizeGridProps {
 export function SizeGrid({ products, hiddenLeadCount }: SizeGridProps) {
   const { t } = useTranslation();
   const columnCount = useColumnCount(2 * spacing.md);
+  if (products.length === 0) {
+    return (
+      <UnavailableState
+        title={t('catalog.sizeGrid.empty.title')}
+        message={
+          hiddenLeadCount > 0
+            ? t('catalog.lead.hidden', { count: hiddenLeadCount })
+            : t('catalog.sizeGrid.empty.message')
+        }
+      />
+    );
+  }
   return (
     <View style={styles.container}>
       <FlashList
@@ -57,12 +69,7 @@ export function SizeGrid({ products, hiddenLeadCount }: SizeGridProps) {
           )
         }
         contentContainerStyle={styles.content}
-        ListEmptyComponent={
-          <UnavailableState
-            title={t('catalog.sizeGrid.empty.title')}
-            message={t('catalog.sizeGrid.empty.message')}
-          />
-        }
+
         ListFooterComponent={<HiddenLeadNotice count={hiddenLeadCount} />}
         ListFooterComponentStyle={styles.footer}
       />

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { BalancerMatch } from '../../domain/balancer';
 import type { WeightUnit } from '../../domain/catalog';
-import { convertFromGrams } from '../../domain/weight';
+
 import { Text } from '../ui';
+import { useDifferenceFormatter } from './useDifferenceFormatter';
 
 interface BalancerCaptionProps {
   match: BalancerMatch;
@@ -13,17 +14,10 @@ interface BalancerCaptionProps {
 
 /** How a product corrects the reading: `exact`, or `7 segments, 0.4 g under`. */
 export function BalancerCaption({ match, unit }: BalancerCaptionProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { product, pieceCount, differenceGrams } = match;
-  const amount = convertFromGrams(Math.abs(differenceGrams), unit);
-  const weight = `${amount.toLocaleString(i18n.language, {
-    maximumFractionDigits: unit === 'oz' ? 2 : 1,
-  })}\u00a0${unit}`;
+  const difference = useDifferenceFormatter(unit)(match);
   const isExact = differenceGrams === 0;
-  const direction = differenceGrams > 0 ? 'over' : 'under';
-  const difference = isExact
-    ? t('fitment.balancer.exact')
-    : t(`fitment.balancer.${direction}`, { weight });
   return (
     <Text variant="captionStrong" color={isExact ? 'success' : 'warning'}>
       {product.category === 'adhesive'

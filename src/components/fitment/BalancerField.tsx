@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { BalancerMode } from '../../domain/balancer';
 import { useSettings } from '../../hooks/useSettings';
-import { spacing, useIsCompact } from '../../theme';
-import { SegmentedControl, Text, TextField } from '../ui';
+import { spacing, useIsSingleColumn } from '../../theme';
+import { FieldMessage, SegmentedControl, TextField } from '../ui';
 
 const MAX_READING_LENGTH = 16;
 const modes = ['clip', 'tape'] as const;
@@ -18,26 +19,28 @@ interface BalancerFieldProps {
   input: BalancerInput;
   isInvalid: boolean;
   onChange: (input: BalancerInput) => void;
+  /** The answer, shown directly under the field. */
+  children: ReactNode;
 }
 
 export function BalancerField({
   input,
   isInvalid,
   onChange,
+  children,
 }: BalancerFieldProps) {
   const { t } = useTranslation();
   const { unit } = useSettings();
-  const isCompact = useIsCompact();
-  const hint = isInvalid
-    ? t(`fitment.balancer.invalid.${unit}`)
-    : t('fitment.balancer.hint');
+  const isSingleColumn = useIsSingleColumn();
+  const hint = t('fitment.balancer.hint');
+  const error = isInvalid ? t(`fitment.balancer.invalid.${unit}`) : undefined;
   return (
     <View style={styles.container}>
-      <View style={isCompact ? styles.column : styles.row}>
-        <View style={!isCompact && styles.field}>
+      <View style={isSingleColumn ? styles.column : styles.row}>
+        <View style={!isSingleColumn && styles.field}>
           <TextField
             label={t('fitment.balancer.label', { unit })}
-            accessibilityHint={hint}
+            accessibilityHint={error ?? hint}
             placeholder={t(`fitment.balancer.placeholder.${unit}`)}
             value={input.text}
             onChangeText={text => onChange({ ...input, text })}
@@ -65,13 +68,8 @@ export function BalancerField({
           />
         </View>
       </View>
-      <Text
-        aria-live="polite"
-        variant="caption"
-        color={isInvalid ? 'primaryText' : 'textMuted'}
-      >
-        {hint}
-      </Text>
+      {children}
+      <FieldMessage hint={hint} error={error} />
     </View>
   );
 }

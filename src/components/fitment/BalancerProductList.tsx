@@ -8,6 +8,7 @@ import { parseMeasure, parseWeight } from '../../domain/weight';
 import { useLeadFilter } from '../../hooks/useFitment';
 import { useSettings } from '../../hooks/useSettings';
 import { Banner, Button } from '../ui';
+import { BalancerAnswer } from './BalancerAnswer';
 import { BalancerCaption } from './BalancerCaption';
 import { BalancerField, type BalancerInput } from './BalancerField';
 import { ProductGroupList } from './ProductGroupList';
@@ -37,6 +38,7 @@ export function BalancerProductList({
 
   const hasProducts = visibleProducts.length > 0;
   const readingGrams = hasProducts ? parseWeight(input.text, unit) : null;
+  const readingUnit = parseMeasure(input.text)?.unit ?? unit;
   const matches =
     readingGrams === null
       ? undefined
@@ -44,7 +46,7 @@ export function BalancerProductList({
 
   function renderCaption(product: Product) {
     const match = matches?.find(candidate => candidate.product === product);
-    const readingUnit = parseMeasure(input.text)?.unit ?? unit;
+
     return match && <BalancerCaption match={match} unit={readingUnit} />;
   }
 
@@ -73,7 +75,11 @@ export function BalancerProductList({
           input={input}
           isInvalid={input.text.trim() !== '' && readingGrams === null}
           onChange={setInput}
-        />
+        >
+          {matches?.length ? (
+            <BalancerAnswer matches={matches} unit={readingUnit} />
+          ) : null}
+        </BalancerField>
       )}
       {matches?.length === 0 && (
         <Banner

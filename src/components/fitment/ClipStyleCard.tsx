@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useClipStyles } from '../../hooks/useCatalogRecords';
-import { spacing } from '../../theme';
+import { spacing, useIsCompact } from '../../theme';
 import { Card, Divider, Text } from '../ui';
 import { ClipStyleImage } from './ClipStyleImage';
 
@@ -18,11 +18,12 @@ interface ClipStyleCardProps {
 export function ClipStyleCard({ code, badge, note }: ClipStyleCardProps) {
   const { t } = useTranslation();
   const clipStyle = useClipStyles().data?.find(style => style.code === code);
+  const isCompact = useIsCompact();
   const text = note ?? clipStyle?.description;
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <ClipStyleImage imageUrl={clipStyle?.imageUrl} />
+        {!isCompact && <ClipStyleImage imageUrl={clipStyle?.imageUrl} />}
         <View style={styles.text}>
           <Text variant="caption" color="textMuted">
             {[t('fitment.result.clipStyle'), clipStyle?.name]
@@ -30,8 +31,8 @@ export function ClipStyleCard({ code, badge, note }: ClipStyleCardProps) {
               .join(' · ')}
           </Text>
           <View style={styles.codeRow}>
-            <Text variant="display">{code}</Text>
-            {badge && <View>{badge}</View>}
+            <Text variant="hero">{code}</Text>
+            {badge && <View style={styles.badge}>{badge}</View>}
           </View>
           <Text variant="caption" color="textMuted">
             {t('fitment.result.checkFlange')}
@@ -41,7 +42,7 @@ export function ClipStyleCard({ code, badge, note }: ClipStyleCardProps) {
       {text ? (
         <>
           <Divider />
-          <Text>{text}</Text>
+          <Text variant="caption">{text}</Text>
         </>
       ) : null}
     </Card>
@@ -49,9 +50,10 @@ export function ClipStyleCard({ code, badge, note }: ClipStyleCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { gap: spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xxs },
+  text: { flex: 1 },
+  badge: { maxWidth: '100%', paddingVertical: spacing.xxs },
   codeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

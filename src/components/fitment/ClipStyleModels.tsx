@@ -18,10 +18,10 @@ export function ClipStyleModels({ code }: { code: string }) {
   }
   const shownMakes = isExpanded ? makes : makes.slice(0, COLLAPSED_MAKE_COUNT);
   return (
-    <Section title={t('fitment.guide.vehicles')}>
-      <Text variant="caption" color="textMuted">
-        {t('fitment.guide.vehiclesHint')}
-      </Text>
+    <Section
+      title={t('fitment.guide.vehicles')}
+      description={t('fitment.guide.vehiclesHint')}
+    >
       <ListCard>
         {shownMakes.map(({ make, models }) => (
           <View key={make} accessible style={styles.make}>

@@ -1,7 +1,12 @@
 import { View } from 'react-native';
 
 import type { ClipStyle } from '../../domain/catalog';
-import { createThemedStyles, radius, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  radius,
+  spacing,
+  useIsSingleColumn,
+} from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
 interface ClipStyleTileProps {
@@ -11,9 +16,14 @@ interface ClipStyleTileProps {
 
 export function ClipStyleTile({ clipStyle, onPress }: ClipStyleTileProps) {
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   const { code, name } = clipStyle;
   return (
-    <Touchable label={`${code} ${name}`} onPress={onPress} style={styles.tile}>
+    <Touchable
+      label={`${code} ${name}`}
+      onPress={onPress}
+      style={[styles.tile, isSingleColumn && styles.fullWidthTile]}
+    >
       <View style={styles.codeRow}>
         <Text variant="display" color="primaryText" style={styles.code}>
           {code}
@@ -37,6 +47,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.tile,
     backgroundColor: colors.surface,
   },
+  fullWidthTile: { flexBasis: '100%', maxWidth: '100%' },
   codeRow: { flexDirection: 'row', alignItems: 'center' },
   code: { flex: 1 },
 }));

@@ -13,7 +13,7 @@ import {
 } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
-const cardHeight = 140;
+const cardHeight = 132;
 const artworkSize = 184;
 const arrowSize = sizes.icon + spacing.md;
 

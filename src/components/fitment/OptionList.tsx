@@ -7,6 +7,7 @@ import {
   sizes,
   spacing,
   useIsCompact,
+  useIsSingleColumn,
 } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
@@ -31,7 +32,8 @@ export function OptionList({
 }: OptionListProps) {
   const styles = useStyles();
   const isGrid = variant === 'grid';
-  const gridColumnCount = useIsCompact() ? 3 : 4;
+  const compactColumnCount = useIsSingleColumn() ? 2 : 3;
+  const gridColumnCount = useIsCompact() ? compactColumnCount : 4;
   const columnCount = isGrid ? gridColumnCount : 1;
   const rows = sections
     .filter(({ options }) => options.length > 0)

@@ -6,7 +6,7 @@ import {
   type PickerSource,
   type VehicleSelection,
 } from '../../hooks/useVehicleLookup';
-import { Button, QueryView, ScrollBody, StateMessage } from '../ui';
+import { Button, QueryView, ScrollBody, StateMessage, StateView } from '../ui';
 import { ClipStyleGuideLink } from './ClipStyleGuideLink';
 import { getLookupFailure, lookupFailureIcons } from './lookupFailures';
 import { MakeOptionList } from './MakeOptionList';
@@ -47,13 +47,11 @@ export function PickerOptions({
     );
     if (step === 'trim' && allOptions.length === 0) {
       return (
-        <ScrollBody>
-          <StateMessage
-            icon="car-side"
-            title={t('fitment.picker.noTrims.title')}
-            message={t('fitment.picker.noTrims.message')}
-          />
-        </ScrollBody>
+        <StateView
+          icon="car-side"
+          title={t('fitment.picker.noTrims.title')}
+          message={t('fitment.picker.noTrims.message')}
+        />
       );
     }
     if (options.length === 0) {
@@ -93,23 +91,22 @@ export function PickerOptions({
 
   if (failure) {
     return (
-      <ScrollBody>
-        <StateMessage
-          icon={lookupFailureIcons[failure]}
-          title={t(`fitment.failure.${failure}.title`)}
-          message={t(`fitment.failure.${failure}.message`)}
-        >
-          <Button
-            label={t('fitment.openPicker.savedGuide')}
-            onPress={onOpenSavedGuide}
-          />
-          <Button
-            variant="outlined"
-            label={t('common.retry')}
-            onPress={() => optionsQuery.refetch()}
-          />
-        </StateMessage>
-      </ScrollBody>
+      <StateView
+        icon={lookupFailureIcons[failure]}
+        title={t(`fitment.failure.${failure}.title`)}
+        message={t(`fitment.failure.${failure}.message`)}
+      >
+        <Button
+          label={t('fitment.openPicker.savedGuide')}
+          onPress={onOpenSavedGuide}
+        />
+        <Button
+          variant="outlined"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={() => optionsQuery.refetch()}
+        />
+      </StateView>
     );
   }
   return <QueryView query={optionsQuery}>{renderOptions}</QueryView>;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OTHER_TRIM, type Fitment } from '../../domain/fitment';
 import { spacing } from '../../theme';
-import { Chip, Section } from '../ui';
+import { Chip, Text } from '../ui';
 
 interface TrimChoiceProps {
   fitment: Fitment;
@@ -17,21 +17,31 @@ export function TrimChoice({ fitment, onSelect }: TrimChoiceProps) {
     return null;
   }
   return (
-    <Section title={t('fitment.trim.title')}>
-      <View style={styles.chips}>
-        {[...fitment.trims, OTHER_TRIM].map(trim => (
-          <Chip
-            key={trim}
-            label={trim === OTHER_TRIM ? t('fitment.trim.other') : trim}
-            isSelected={trim === fitment.resolvedTrim}
-            onPress={() => trim !== fitment.resolvedTrim && onSelect(trim)}
-          />
-        ))}
-      </View>
-    </Section>
+    <View style={styles.chips}>
+      <Text role="heading" variant="section" style={styles.title}>
+        {t('fitment.trim.title')}
+      </Text>
+      {[...fitment.trims, OTHER_TRIM].map(trim => (
+        <Chip
+          key={trim}
+          label={trim === OTHER_TRIM ? t('fitment.trim.otherShort') : trim}
+          accessibilityLabel={
+            trim === OTHER_TRIM ? t('fitment.trim.other') : trim
+          }
+          isSelected={trim === fitment.resolvedTrim}
+          onPress={() => trim !== fitment.resolvedTrim && onSelect(trim)}
+        />
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  title: { marginRight: spacing.xs },
 });

@@ -5,7 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { OTHER_TRIM } from '../../domain/fitment';
 import { formatVehicleName, type Vehicle } from '../../domain/vehicle';
-import { artworkColors, radius, sizes, spacing, useTheme } from '../../theme';
+import {
+  artworkColors,
+  radius,
+  sizes,
+  spacing,
+  useIsCompact,
+  useIsSingleColumn,
+  useTheme,
+} from '../../theme';
 import { WheelDrawing } from '../illustrations/WheelDrawing';
 import { Text } from '../ui';
 
@@ -21,13 +29,15 @@ interface VehicleCardProps {
 
 export function VehicleCard({ vehicle, caption, trailing }: VehicleCardProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  const isSingleColumn = useIsSingleColumn();
   const details = useVehicleDetails(vehicle, caption);
   return (
     <LinearGradient
       colors={[colors.vehicleGradientStart, colors.vehicleGradientEnd]}
-      style={styles.card}
+      style={[styles.card, isSingleColumn && styles.wrappedCard]}
     >
-      <View style={styles.text}>
+      <View style={isSingleColumn ? styles.fullWidthText : styles.text}>
         <Text variant={trailing ? 'subtitle' : 'heading'}>
           {formatVehicleName(vehicle)}
         </Text>
@@ -37,9 +47,10 @@ export function VehicleCard({ vehicle, caption, trailing }: VehicleCardProps) {
           </Text>
         ) : null}
       </View>
-      {trailing ?? (
-        <WheelDrawing size={sizes.button} color={artworkColors.flange} />
-      )}
+      {trailing ??
+        (!isCompact && (
+          <WheelDrawing size={sizes.touchTarget} color={artworkColors.flange} />
+        ))}
     </LinearGradient>
   );
 }
@@ -60,10 +71,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.md + spacing.xxs,
+    minHeight: sizes.field + spacing.sm,
+    paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     borderRadius: radius.tile,
   },
+  wrappedCard: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  fullWidthText: { width: '100%' },
   text: { flex: 1, gap: spacing.xxs },
 });

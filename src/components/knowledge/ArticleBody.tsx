@@ -38,17 +38,17 @@ const engineConfig = {
 
 export function ArticleBody({ html }: { html: string }) {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const openLink = useOpenLink();
   const source = useMemo(() => ({ html }), [html]);
   const themedConfig = useMemo(
     () =>
       ({
         baseStyle: { ...typography.bodyLarge, color: colors.text },
-        tagsStyles: createArticleTagStyles(colors),
+        tagsStyles: createArticleTagStyles(colors, fontScale),
         renderersProps: { a: { onPress: (_event, url) => void openLink(url) } },
       }) satisfies Partial<RenderHTMLProps>,
-    [colors, openLink],
+    [colors, fontScale, openLink],
   );
   return (
     <RenderHtml

@@ -6,12 +6,13 @@ import { buildMailtoUrl, buildTelUrl } from '../../domain/links';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { spacing } from '../../theme';
 import { Button, ButtonRow, ListRow } from '../ui';
+import { formatContactName } from './formatContactName';
 
 export function ContactRow({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const { name, region, email, phone } = contact;
-  const subject = [name, region].filter(Boolean).join(', ');
+  const { email, phone } = contact;
+  const subject = formatContactName(contact);
   return (
     <View style={styles.row}>
       <ListRow

@@ -2,15 +2,19 @@ import type { MixedStyleRecord } from 'react-native-render-html';
 
 import { fonts, spacing, typography, type Colors } from '../../theme';
 
-export function createArticleTagStyles(colors: Colors): MixedStyleRecord {
+export function createArticleTagStyles(
+  colors: Colors,
+  fontScale: number,
+): MixedStyleRecord {
   // The font family carries weight and slant; see `fonts`.
   const bold = { fontFamily: fonts.bold, fontWeight: 'normal' } as const;
   const italic = { fontFamily: fonts.italic, fontStyle: 'normal' } as const;
   const block = { marginTop: 0, marginBottom: spacing.lg };
   const heading = { ...bold, marginTop: spacing.sm, marginBottom: spacing.sm };
   const subheading = { ...typography.section, ...heading };
-  const list = { ...block, paddingLeft: spacing.xl };
-  const cell = { ...typography.body, flex: 1, padding: spacing.sm };
+  // The renderer clips a list's markers to this padding.
+  const list = { ...block, paddingLeft: spacing.xl * fontScale };
+  const cell = { ...typography.body, padding: spacing.sm };
   return {
     h1: { ...typography.title, ...heading },
     h2: { ...typography.heading, ...heading },

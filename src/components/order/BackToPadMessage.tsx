@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type IconName, ScrollBody, StateMessage } from '../ui';
+import { Button, StateView, type IconName } from '../ui';
 
 interface BackToPadMessageProps {
   icon: IconName;
@@ -14,19 +14,17 @@ export function BackToPadMessage(props: BackToPadMessageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <ScrollBody>
-      <StateMessage {...props}>
-        <Button
-          variant="outlined"
-          label={t('order.backToPad')}
-          onPress={() =>
-            navigation.navigate('OrderPadTab', {
-              screen: 'OrderPad',
-              pop: true,
-            })
-          }
-        />
-      </StateMessage>
-    </ScrollBody>
+    <StateView {...props}>
+      <Button
+        variant="outlined"
+        label={t('order.backToPad')}
+        onPress={() =>
+          navigation.navigate('OrderPadTab', {
+            screen: 'OrderPad',
+            pop: true,
+          })
+        }
+      />
+    </StateView>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { OrderEmail } from '../../domain/orderEmail';
 import { spacing } from '../../theme';
+import { formatProductName } from '../product/formatProductName';
 import { ListCard, ListRow, Text } from '../ui';
 
 /** The email that the composer receives, spaced so that wrapped lines read apart. */
@@ -22,7 +23,7 @@ export function EmailCard({ email }: { email: OrderEmail }) {
         <View key={paragraphIndex} style={styles.paragraph}>
           {paragraph.split('\n').map((line, lineIndex) => (
             <Text key={lineIndex} accessibilityLanguage="en">
-              {line}
+              {formatProductName(line)}
             </Text>
           ))}
         </View>

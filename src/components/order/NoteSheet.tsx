@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH } from '../../domain/orderLine';
 import { useAutosavedText } from '../../hooks/useAutosavedText';
 import { usePadActions, usePadLine } from '../../hooks/useOrderPad';
+import { formatProductName } from '../product/formatProductName';
 import { Button, ButtonRow, Sheet, Text, TextField, useDialog } from '../ui';
 
 interface NoteSheetProps {
@@ -45,7 +46,9 @@ export function NoteSheet({ lineId, onClose }: NoteSheetProps) {
       title={line?.partNumber ?? ''}
       onClose={closeWhenStored}
     >
-      {line?.name ? <Text color="textMuted">{line.name}</Text> : null}
+      {line?.name ? (
+        <Text color="textMuted">{formatProductName(line.name)}</Text>
+      ) : null}
       <TextField
         autoFocus
         multiline

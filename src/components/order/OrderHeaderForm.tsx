@@ -1,11 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { isValidEmail } from '../../domain/email';
 import { type HeaderField, MAX_HEADER_FIELD_LENGTH } from '../../domain/order';
 import type { OrderHeaderFields } from '../../hooks/useOrderHeader';
-import { ButtonRow, Section, TextField } from '../ui';
+import { spacing, useIsCompact } from '../../theme';
+import { Section, TextField } from '../ui';
 import { RecipientField } from './RecipientField';
 
 interface OrderHeaderFormProps {
@@ -26,6 +27,7 @@ export function OrderHeaderForm({
   hasSubmitted,
 }: OrderHeaderFormProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const accountRef = useRef<TextInput>(null);
   const poRef = useRef<TextInput>(null);
   const recipientRef = useRef<TextInput>(null);
@@ -56,22 +58,26 @@ export function OrderHeaderForm({
         autoCapitalize="words"
         onSubmitEditing={() => accountRef.current?.focus()}
       />
-      <ButtonRow>
-        <TextField
-          {...sharedFieldProps}
-          {...getFieldProps('accountNumber')}
-          ref={accountRef}
-          autoCapitalize="characters"
-          onSubmitEditing={() => poRef.current?.focus()}
-        />
-        <TextField
-          {...sharedFieldProps}
-          {...getFieldProps('poReference')}
-          ref={poRef}
-          autoCapitalize="characters"
-          onSubmitEditing={() => recipientRef.current?.focus()}
-        />
-      </ButtonRow>
+      <View style={isCompact ? styles.column : styles.row}>
+        <View style={!isCompact && styles.cell}>
+          <TextField
+            {...sharedFieldProps}
+            {...getFieldProps('accountNumber')}
+            ref={accountRef}
+            autoCapitalize="characters"
+            onSubmitEditing={() => poRef.current?.focus()}
+          />
+        </View>
+        <View style={!isCompact && styles.cell}>
+          <TextField
+            {...sharedFieldProps}
+            {...getFieldProps('poReference')}
+            ref={poRef}
+            autoCapitalize="characters"
+            onSubmitEditing={() => recipientRef.current?.focus()}
+          />
+        </View>
+      </View>
       <RecipientField
         {...getFieldProps('recipientEmail', getRecipientError())}
         ref={recipientRef}
@@ -79,3 +85,9 @@ export function OrderHeaderForm({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.md },
+  cell: { flex: 1 },
+});

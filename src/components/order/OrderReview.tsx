@@ -5,6 +5,7 @@ import { buildOrderEmail } from '../../domain/orderEmail';
 import { ActionBar, Button, ScrollBody, Text } from '../ui';
 import { EmailCard } from './EmailCard';
 import { OrderCheckBanners } from './OrderCheckBanners';
+import { useOrderFormatter } from './useOrderFormatter';
 import { useOrderSender } from './useOrderSender';
 
 /** The checks, the email and the button that opens the composer. */
@@ -14,10 +15,14 @@ export function OrderReview({
 }: Pick<Order, 'header' | 'lines'>) {
   const { t } = useTranslation();
   const { isSending, sendOrder } = useOrderSender({ header, lines });
+  const { formatTotals } = useOrderFormatter();
   const sentAt = new Date().toISOString();
   return (
     <>
       <ScrollBody>
+        <Text role="heading" variant="heading" isTabular>
+          {formatTotals(lines)}
+        </Text>
         <OrderCheckBanners items={lines} />
         <EmailCard email={buildOrderEmail({ header, lines, sentAt })} />
         <Text variant="caption" color="textMuted" isCentered>

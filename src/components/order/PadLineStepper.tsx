@@ -1,17 +1,11 @@
 import { selectionAsync } from 'expo-haptics';
-import { StyleSheet } from 'react-native';
 
 import { MAX_QUANTITY, MIN_QUANTITY } from '../../domain/orderLine';
 import type { PadLine } from '../../domain/orderPad';
 import { usePadActions } from '../../hooks/useOrderPad';
 import { Stepper } from '../ui';
 
-interface PadLineStepperProps {
-  line: PadLine;
-  isFullWidth?: boolean;
-}
-
-export function PadLineStepper({ line, isFullWidth }: PadLineStepperProps) {
+export function PadLineStepper({ line }: { line: PadLine }) {
   const { adjustQuantity, setQuantity, removeLine } = usePadActions();
   return (
     <Stepper
@@ -25,9 +19,6 @@ export function PadLineStepper({ line, isFullWidth }: PadLineStepperProps) {
       }}
       onSet={quantity => setQuantity(line.id, quantity)}
       onRemove={() => removeLine(line.id)}
-      style={isFullWidth && styles.fullWidth}
     />
   );
 }
-
-const styles = StyleSheet.create({ fullWidth: { alignSelf: 'stretch' } });

@@ -56,12 +56,10 @@ export function PadRow({ lineId, product, onEditNote }: PadRowProps) {
                   onPress={() => onEditNote(lineId)}
                   style={styles.noteButton}
                 >
-                  <ItemCaption item={line} maxNoteLineCount={2} />
-                  {note === '' && (
-                    <Text variant="caption" color="primaryText">
-                      {t('order.line.addNote')}
-                    </Text>
-                  )}
+                  <ItemCaption item={line} />
+                  <Text variant="caption" color="primaryText">
+                    {t(note ? 'order.line.editNote' : 'order.line.addNote')}
+                  </Text>
                 </Touchable>
               }
               trailing={<PadLineStepper line={line} />}

@@ -29,7 +29,7 @@ export function PadSummary() {
 
   return (
     <View style={styles.summary}>
-      <Text aria-live="polite" variant="bodyStrong" isTabular>
+      <Text aria-live="polite" variant="section" isTabular>
         {formatCounts(totals)}
       </Text>
       <Button
@@ -48,6 +48,8 @@ const useStyles = createThemedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xxs,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     borderWidth: 1,

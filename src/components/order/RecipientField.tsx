@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import type { Contact } from '../../domain/catalog';
 import { MAX_EMAIL_LENGTH } from '../../domain/email';
 import { useContacts } from '../../hooks/useCatalogRecords';
+import { formatContactName } from '../knowledge/formatContactName';
 import {
   Icon,
   IconButton,
@@ -44,7 +44,7 @@ export function RecipientField(props: RecipientFieldProps) {
         returnKeyType="done"
         maxLength={MAX_EMAIL_LENGTH}
         {...props}
-        hint={selected ? describeContact(selected) : props.hint}
+        hint={selected ? formatContactName(selected) : props.hint}
         trailing={
           <IconButton
             icon="account-box-outline"
@@ -78,7 +78,7 @@ export function RecipientField(props: RecipientFieldProps) {
                 <ListRow
                   key={contact.id}
                   icon="email-outline"
-                  title={describeContact(contact)}
+                  title={formatContactName(contact)}
                   subtitle={contact.email}
                   trailing={
                     contact === selected && (
@@ -97,8 +97,4 @@ export function RecipientField(props: RecipientFieldProps) {
       </Sheet>
     </>
   );
-}
-
-function describeContact({ name, region }: Contact): string {
-  return region ? `${name}, ${region}` : name;
 }

@@ -7,11 +7,12 @@ import { useShowToast } from '../../context/ToastContext';
 import type { Product } from '../../domain/catalog';
 import { MAX_QUANTITY, MIN_QUANTITY } from '../../domain/orderLine';
 import { usePadActions } from '../../hooks/useOrderPad';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsSingleColumn } from '../../theme';
 import { ActionBar, Button, Stepper } from '../ui';
 
 export function AddWithQuantityBar({ product }: { product: Product }) {
   const { t } = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
   const showToast = useShowToast();
   const { addProduct, undoAddition } = usePadActions();
   const [quantity, setQuantity] = useState(MIN_QUANTITY);
@@ -39,7 +40,7 @@ export function AddWithQuantityBar({ product }: { product: Product }) {
 
   return (
     <ActionBar>
-      <View style={styles.row}>
+      <View style={isSingleColumn ? styles.column : styles.row}>
         <Stepper
           subject={product.partNumber}
           value={quantity}
@@ -56,7 +57,7 @@ export function AddWithQuantityBar({ product }: { product: Product }) {
         <Button
           label={t('catalog.detail.add')}
           onPress={addToPad}
-          style={styles.button}
+          style={!isSingleColumn && styles.button}
         />
       </View>
     </ActionBar>
@@ -65,6 +66,7 @@ export function AddWithQuantityBar({ product }: { product: Product }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.sm },
   stepper: { minHeight: sizes.button },
   button: { flex: 1, paddingHorizontal: spacing.xs },
 });

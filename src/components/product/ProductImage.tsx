@@ -8,6 +8,7 @@ import {
   ProductDrawing,
   type DrawnProduct,
 } from '../illustrations/ProductDrawing';
+import { Icon } from '../ui';
 
 interface ProductImageProps {
   product: DrawnProduct & { imageUrl?: string };
@@ -40,13 +41,19 @@ export function ProductImage({ product, isStamped }: ProductImageProps) {
   );
 }
 
-/** The square at the start of a row. A line with no product shows a carton. */
+/** The square at the start of a row. An icon stands in while the product is unknown. */
 export function ProductThumbnail({
-  product = { category: 'other' },
-}: Partial<Pick<ProductImageProps, 'product'>>) {
+  product,
+}: {
+  product?: ProductImageProps['product'] | null;
+}) {
   return (
     <View style={useStyles().thumbnail}>
-      <ProductImage product={product} isStamped={false} />
+      {product ? (
+        <ProductImage product={product} isStamped={false} />
+      ) : (
+        <Icon name="weight" color="textDisabled" />
+      )}
     </View>
   );
 }
@@ -56,6 +63,8 @@ const useStyles = createThemedStyles(colors => ({
   thumbnail: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,
+    alignItems: 'center',
+    justifyContent: 'center',
     padding: spacing.xxs,
     borderRadius: radius.control,
     backgroundColor: colors.surface,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Product } from '../../domain/catalog';
 import type { AddedBy } from '../../domain/orderLine';
 import { useProductTitle } from '../../hooks/useProductTitle';
-import { spacing, useIsCompact } from '../../theme';
+import { sizes, spacing, useIsCompact, useIsSingleColumn } from '../../theme';
 import { AddToPadControl } from '../order/AddToPadControl';
 import { Text, Touchable } from '../ui';
 import { LeadBadge } from './LeadBadge';
@@ -21,17 +21,18 @@ interface ProductRowProps {
 export function ProductRow({ product, addedBy, caption }: ProductRowProps) {
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const isSingleColumn = useIsSingleColumn();
   const { title, subtitle, accessibilityLabel } = useProductTitle(product);
   return (
-    <View style={isCompact ? styles.column : styles.row}>
+    <View style={isSingleColumn ? styles.column : styles.row}>
       <Touchable
         label={accessibilityLabel}
         onPress={() =>
           navigation.navigate('ProductDetail', { productId: product.id })
         }
-        style={[styles.summary, !isCompact && styles.flexible]}
+        style={[styles.summary, !isSingleColumn && styles.flexible]}
       >
-        <ProductThumbnail product={product} />
+        {!isCompact && <ProductThumbnail product={product} />}
         <View style={styles.text}>
           <Text variant="bodyStrong" numberOfLines={3}>
             {title}
@@ -41,18 +42,16 @@ export function ProductRow({ product, addedBy, caption }: ProductRowProps) {
               {subtitle}
             </Text>
           ) : null}
-          <Text variant="caption" color="textMuted">
-            {product.partNumber}
-            {caption ? <> · {caption}</> : null}
-          </Text>
+          <View style={styles.details}>
+            <Text variant="caption" color="textMuted">
+              {product.partNumber}
+            </Text>
+            {caption ? <Text variant="caption">{caption}</Text> : null}
+          </View>
           {product.material === 'lead' && <LeadBadge />}
         </View>
       </Touchable>
-      <AddToPadControl
-        product={product}
-        addedBy={addedBy}
-        isFullWidth={isCompact}
-      />
+      <AddToPadControl product={product} addedBy={addedBy} />
     </View>
   );
 }
@@ -65,7 +64,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   column: { gap: spacing.sm, paddingVertical: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
   flexible: { flex: 1 },
   text: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

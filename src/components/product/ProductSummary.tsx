@@ -3,8 +3,15 @@ import { View } from 'react-native';
 
 import type { Product } from '../../domain/catalog';
 import { useSettings } from '../../hooks/useSettings';
-import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  radius,
+  sizes,
+  spacing,
+  useIsCompact,
+} from '../../theme';
 import { Badge, Banner, Text } from '../ui';
+import { formatProductName } from './formatProductName';
 import { LeadBadge } from './LeadBadge';
 import { LineTag } from './LineTag';
 import { ProductImage } from './ProductImage';
@@ -15,6 +22,7 @@ export const productPanelHeight = sizes.thumbnail * 3;
 export function ProductSummary({ product }: { product: Product }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { leadFreeOnly } = useSettings();
   const { material, rimTypes } = product;
   const shownRimTypes = rimTypes.includes('any')
@@ -22,12 +30,12 @@ export function ProductSummary({ product }: { product: Product }) {
     : rimTypes;
   return (
     <View style={styles.summary}>
-      <View style={styles.panel}>
+      <View style={[styles.panel, isCompact && styles.compactPanel]}>
         <ProductImage product={product} />
         <LineTag line={product.line} />
       </View>
       <Text role="heading" variant="heading">
-        {product.name}
+        {formatProductName(product.name)}
       </Text>
       <View style={styles.badges}>
         {material === 'lead' && <LeadBadge />}
@@ -61,5 +69,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  compactPanel: { height: sizes.thumbnail * 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useProductGroup } from '../../hooks/useProducts';
 import { useWeightFormatter } from '../../hooks/useWeightFormatter';
 import { spacing } from '../../theme';
-import { Button, Chip, Text } from '../ui';
+import { Button, ChipScroller, Text } from '../ui';
 
 interface SiblingSizesProps {
   series: string;
@@ -40,39 +41,33 @@ export function SiblingSizes({
         <Button
           variant="text"
           size="small"
-          icon="view-grid-plus-outline"
+          icon="view-grid-outline"
           label={t('catalog.detail.allSizes')}
           onPress={() => navigation.navigate('SizeGrid', { series })}
         />
       </View>
-      <View style={styles.chips}>
-        {siblings.map(sibling => (
-          <View key={sibling.id} style={styles.cell}>
-            <Chip
-              label={
-                (areSizesDistinct && formatSize(sibling)) || sibling.partNumber
-              }
-              accessibilityLabel={
-                (areSizesDistinct && formatStampedWeight(sibling)) ||
-                sibling.partNumber
-              }
-              isSelected={sibling.id === selectedId}
-              onPress={() => onSelect(sibling.id)}
-            />
-          </View>
-        ))}
-      </View>
+      <ChipScroller
+        chips={siblings.map(sibling => ({
+          key: sibling.id,
+          label:
+            (areSizesDistinct && formatSize(sibling)) || sibling.partNumber,
+          accessibilityLabel:
+            (areSizesDistinct && formatStampedWeight(sibling)) ||
+            sibling.partNumber,
+          isSelected: sibling.id === selectedId,
+          onPress: () => onSelect(sibling.id),
+        }))}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  title: { flexGrow: 1 },
-  chips: {
+  titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginHorizontal: -spacing.xs,
+    alignItems: 'center',
+    marginTop: -spacing.sm,
   },
-  cell: { minWidth: '25%', maxWidth: '100%', padding: spacing.xs },
+  title: { flexGrow: 1 },
 });

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, StateMessage } from '../ui';
+import { Button, StateView } from '../ui';
 
 /** Replaces products that have left the catalog, and leads back to it. */
 export function UnavailableState(props: { title: string; message: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <StateMessage icon="package-variant-remove" {...props}>
+    <StateView icon="package-variant-remove" {...props}>
       <Button
         variant="outlined"
         label={t('catalog.detail.browse')}
@@ -16,6 +16,6 @@ export function UnavailableState(props: { title: string; message: string }) {
           navigation.navigate('CatalogTab', { screen: 'Catalog', pop: true })
         }
       />
-    </StateMessage>
+    </StateView>
   );
 }

@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../context/ToastContext';
-import { Button, ScrollBody, StateMessage } from '../ui';
+import { Button, StateView } from '../ui';
 
 export type CameraProblem = 'notAsked' | 'denied' | 'blocked' | 'failed';
 
@@ -32,29 +32,27 @@ export function CameraUnavailable({
   }
 
   return (
-    <ScrollBody>
-      <StateMessage
-        icon={problem === 'notAsked' ? 'camera-outline' : 'camera-off-outline'}
-        title={t(`scanner.camera.${problem}.title`)}
-        message={t(`scanner.camera.${problem}.message`, { purpose })}
-      >
-        {problem === 'failed' && (
-          <Button label={t('common.retry')} onPress={onRetry} />
-        )}
-        {(problem === 'notAsked' || problem === 'denied') && (
-          <Button
-            label={t('scanner.camera.allow')}
-            onPress={onRequestPermission}
-          />
-        )}
-        {(problem === 'denied' || problem === 'blocked') && (
-          <Button
-            variant={problem === 'blocked' ? 'filled' : 'text'}
-            label={t('scanner.camera.openSettings')}
-            onPress={openSystemSettings}
-          />
-        )}
-      </StateMessage>
-    </ScrollBody>
+    <StateView
+      icon={problem === 'notAsked' ? 'camera-outline' : 'camera-off-outline'}
+      title={t(`scanner.camera.${problem}.title`)}
+      message={t(`scanner.camera.${problem}.message`, { purpose })}
+    >
+      {problem === 'failed' && (
+        <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      )}
+      {(problem === 'notAsked' || problem === 'denied') && (
+        <Button
+          label={t('scanner.camera.allow')}
+          onPress={onRequestPermission}
+        />
+      )}
+      {(problem === 'denied' || problem === 'blocked') && (
+        <Button
+          variant={problem === 'blocked' ? 'filled' : 'text'}
+          label={t('scanner.camera.openSettings')}
+          onPress={openSystemSettings}
+        />
+      )}
+    </StateView>
   );
 }

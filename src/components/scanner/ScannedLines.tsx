@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getTotals } from '../../domain/orderLine';
 import type { PadLine } from '../../domain/orderPad';
 import { usePad } from '../../hooks/useOrderPad';
 import { useProduct } from '../../hooks/useProducts';
+import { useIsSingleColumn } from '../../theme';
 import { ItemCaption } from '../order/ItemCaption';
 import { ItemRow } from '../order/ItemRow';
 import { PadLineStepper } from '../order/PadLineStepper';
@@ -18,6 +19,7 @@ const MAX_HEIGHT_RATIO = 0.25;
 export function ScannedLines({ lineIds }: { lineIds: string[] }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const isSingleColumn = useIsSingleColumn();
   const linesById = new Map(usePad().data?.map(line => [line.id, line]));
   const lines = lineIds.flatMap(id => linesById.get(id) ?? []);
   if (lines.length === 0) {
@@ -28,15 +30,17 @@ export function ScannedLines({ lineIds }: { lineIds: string[] }) {
     );
   }
   return (
-    <View>
-      <Section
-        title={t('scanner.product.justScanned')}
-        accessory={
-          <Text variant="caption" color="textMuted" isTabular>
-            {t('order.boxCount', { count: getTotals(lines).totalBoxes })}
-          </Text>
-        }
-      />
+    <View style={styles.lines}>
+      {!isSingleColumn && (
+        <Section
+          title={t('scanner.product.justScanned')}
+          accessory={
+            <Text variant="caption" color="textMuted" isTabular>
+              {t('order.boxCount', { count: getTotals(lines).totalBoxes })}
+            </Text>
+          }
+        />
+      )}
       {/* Unlike FlashList, FlatList takes the height of a few rows. The key
           returns it to the top when another product is scanned. */}
       <FlatList
@@ -58,9 +62,11 @@ const ScannedLine = memo(function ScannedLine({ line }: { line: PadLine }) {
   return (
     <ItemRow
       item={line}
-      product={product ?? undefined}
+      product={product}
       details={<ItemCaption item={line} />}
       trailing={<PadLineStepper line={line} />}
     />
   );
 });
+
+const styles = StyleSheet.create({ lines: { flexShrink: 1 } });

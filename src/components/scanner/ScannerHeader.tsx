@@ -68,7 +68,6 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
-    backgroundColor: colors.scrim,
   },
   title: { flex: 1 },
   activeTorch: { borderRadius: radius.pill, backgroundColor: colors.onPrimary },

@@ -44,12 +44,14 @@ export function ScannerView({
   if (problem) {
     return (
       <Screen title={title}>
-        <CameraUnavailable
-          problem={problem}
-          purpose={purpose}
-          onRequestPermission={requestPermission}
-          onRetry={() => setHasFailed(false)}
-        />
+        <View style={styles.problemArea}>
+          <CameraUnavailable
+            problem={problem}
+            purpose={purpose}
+            onRequestPermission={requestPermission}
+            onRetry={() => setHasFailed(false)}
+          />
+        </View>
         <View style={[styles.panel, styles.dividedPanel, panelPadding]}>
           {children}
         </View>
@@ -101,7 +103,8 @@ function getCameraProblem(
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.ink },
-  cameraArea: { flexGrow: 1, minHeight: '45%' },
+  cameraArea: { flexGrow: 1, minHeight: '40%' },
+  problemArea: { flex: 1, minHeight: '25%' },
   panel: {
     flexShrink: 1,
     gap: spacing.md,

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
-import { Banner, Button } from '../ui';
+import { Banner, Button, ButtonRow } from '../ui';
 
 interface UnknownCodeNoticeProps {
   code: string;
@@ -18,30 +17,30 @@ export function UnknownCodeNotice({
 }: UnknownCodeNoticeProps) {
   const { t } = useTranslation();
   return (
-    <Banner
-      tone="warning"
-      icon="barcode-off"
-      title={t('scanner.product.unknown')}
-      message={code}
-    >
-      <View style={styles.actions}>
-        <Button
-          variant="outlined"
-          size="small"
-          label={t('scanner.product.addFreeText')}
-          onPress={onAdd}
-        />
-        <Button
-          variant="text"
-          size="small"
-          label={t('scanner.product.skip')}
-          onPress={onDismiss}
-        />
-      </View>
-    </Banner>
+    <ScrollView style={styles.scroller}>
+      <Banner
+        tone="warning"
+        icon="barcode-off"
+        title={t('scanner.product.unknown')}
+        message={code}
+      >
+        <ButtonRow>
+          <Button
+            variant="outlined"
+            size="small"
+            label={t('scanner.product.addFreeText')}
+            onPress={onAdd}
+          />
+          <Button
+            variant="text"
+            size="small"
+            label={t('scanner.product.skip')}
+            onPress={onDismiss}
+          />
+        </ButtonRow>
+      </Banner>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-});
+const styles = StyleSheet.create({ scroller: { flexGrow: 0 } });

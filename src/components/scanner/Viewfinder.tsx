@@ -1,22 +1,29 @@
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, maxFontScale, spacing } from '../../theme';
 import { Text } from '../ui';
 
-const frameHeight = 180;
-/** Clears the toast, and keeps the frame still while the panel below it grows. */
-const topOffsetRatio = 0.15;
+const frameHeightRatio = 0.21;
 const cornerLength = 32;
 const cornerWidth = 4;
 
-/** Dims the camera around a frame with corner marks and a scan line. */
-export function Viewfinder({ hint }: { hint: string }) {
+interface ViewfinderProps {
+  header: ReactNode;
+  hint: string;
+}
+
+/**
+ * Dims the camera around a frame with corner marks and a scan line. The frame
+ * is centred like the picture, so a code stays inside it when the panel grows.
+ */
+export function Viewfinder({ header, hint }: ViewfinderProps) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   return (
     <View style={styles.viewfinder}>
-      <View style={[styles.topOffset, { height: height * topOffsetRatio }]} />
-      <View style={styles.frameRow}>
+      <View style={styles.dimmed}>{header}</View>
+      <View style={[styles.frameRow, { flexBasis: height * frameHeightRatio }]}>
         <View style={styles.dimmed} />
         <View style={styles.frame}>
           <View style={[styles.corner, styles.top, styles.left]} />
@@ -27,12 +34,13 @@ export function Viewfinder({ hint }: { hint: string }) {
         </View>
         <View style={styles.dimmed} />
       </View>
-      <View style={[styles.dimmed, styles.hint]}>
+      <View style={styles.dimmed}>
         <Text
           aria-live="polite"
           color="onPrimary"
           isCentered
           maxFontSizeMultiplier={maxFontScale.bar}
+          style={styles.hint}
         >
           {hint}
         </Text>
@@ -43,13 +51,13 @@ export function Viewfinder({ hint }: { hint: string }) {
 
 const useStyles = createThemedStyles(colors => ({
   viewfinder: { flex: 1, overflow: 'hidden' },
-  dimmed: { flexGrow: 1, backgroundColor: colors.scrim },
-  topOffset: { flexShrink: 1, backgroundColor: colors.scrim },
+  dimmed: { flex: 1, backgroundColor: colors.scrim },
+
   // The corner marks overlap the dimmed area, where a white label cannot hide them.
   frameRow: {
     zIndex: 1,
     flexDirection: 'row',
-    flexBasis: frameHeight,
+
     flexShrink: 1,
   },
   frame: { zIndex: 1, width: '80%', justifyContent: 'center' },

@@ -6,7 +6,7 @@ import { MAX_HEADER_FIELD_LENGTH } from '../../domain/order';
 import { useAutosavedText } from '../../hooks/useAutosavedText';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { RecipientField } from '../order/RecipientField';
-import { Section, Text, TextField } from '../ui';
+import { Section, TextField } from '../ui';
 
 export function ShopSection() {
   const { t } = useTranslation();
@@ -19,10 +19,10 @@ export function ShopSection() {
     recipient.value.trim() !== '' &&
     !isValidEmail(recipient.value);
   return (
-    <Section title={t('settings.shop.title')}>
-      <Text variant="caption" color="textMuted">
-        {t('settings.shop.hint')}
-      </Text>
+    <Section
+      title={t('settings.shop.title')}
+      description={t('settings.shop.hint')}
+    >
       <TextField
         {...shopName}
         label={t('settings.shop.name')}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, sizes, spacing, useTheme } from '../../theme';
+import { maxFontScale, radius, sizes, spacing, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
@@ -9,15 +9,26 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  maxFontSizeMultiplier = maxFontScale.content,
+}: BadgeProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={sizes.iconSmall} color={foreground} />}
-      <Text variant="labelStrong" color={foreground} style={styles.label}>
+      <Text
+        variant="labelStrong"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   accessibilityLabel?: string;
   isSelected?: boolean;
@@ -27,7 +27,12 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      <Text variant="captionStrong" color={color} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        isTabular
+        color={color}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && (
@@ -47,7 +52,7 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderMedium,
     borderRadius: radius.card,
   },
   selected: {

@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createThemedStyles, radius, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  radius,
+  sizes,
+  spacing,
+  useIsCompact,
+} from '../../theme';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { MessageText } from './MessageText';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
 
 export interface DialogText {
   title: string;
@@ -30,6 +36,7 @@ export function Dialog({
   children,
 }: DialogProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <Overlay
       isVisible={isVisible}
@@ -40,18 +47,14 @@ export function Dialog({
       <View style={styles.dialog}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            isCompact && styles.compactContent,
+          ]}
         >
           <View style={styles.text}>
-            {icon && <IconCircle name={icon} size={56} />}
-            <Text role="heading" variant="heading" isCentered>
-              {title}
-            </Text>
-            {message ? (
-              <Text color="textMuted" isCentered>
-                {message}
-              </Text>
-            ) : null}
+            {icon && <IconCircle name={icon} size={sizes.field} />}
+            <MessageText title={title} message={message} />
           </View>
           {children}
         </ScrollView>
@@ -71,5 +74,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.overlay,
   },
   content: { padding: spacing.xl, gap: spacing.lg },
+  compactContent: { padding: spacing.lg },
   text: { alignItems: 'center', gap: spacing.sm },
 }));

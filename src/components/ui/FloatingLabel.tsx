@@ -44,6 +44,7 @@ export function FloatingLabel({
       aria-hidden
       style={[
         styles.label,
+        isFloating && styles.floatingLabel,
         { backgroundColor: colors[backgroundColor] },
         positionStyle,
       ]}
@@ -69,4 +70,6 @@ const styles = StyleSheet.create({
     transformOrigin: 'left center',
     pointerEvents: 'none',
   },
+  // The layout width is that of the label before it shrinks.
+  floatingLabel: { maxWidth: `${90 / floatingScale}%` },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsSingleColumn } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
@@ -26,13 +26,14 @@ export function ListRow({
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="textMuted" />,
 }: ListRowProps) {
+  const isSingleColumn = useIsSingleColumn();
   const content = (
     <>
-      {leading}
+      {!isSingleColumn && leading}
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={3}>
+          <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>
         ) : null}

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
-import { ScrollBody } from './ScrollBody';
+
 import { SkeletonList } from './Skeleton';
-import { StateMessage } from './StateMessage';
+import { StateView } from './StateView';
 
 interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'isError'> & {
@@ -24,15 +24,17 @@ export function QueryView<Data>({
   const { t } = useTranslation();
   if (query.isError) {
     return (
-      <ScrollBody>
-        <StateMessage
-          icon="database-alert-outline"
-          title={t('common.loadFailed.title')}
-          message={t('common.loadFailed.message')}
-        >
-          <Button label={t('common.retry')} onPress={() => query.refetch()} />
-        </StateMessage>
-      </ScrollBody>
+      <StateView
+        icon="database-alert-outline"
+        title={t('common.loadFailed.title')}
+        message={t('common.loadFailed.message')}
+      >
+        <Button
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={() => query.refetch()}
+        />
+      </StateView>
     );
   }
   return query.data === undefined ? skeleton : children(query.data);

@@ -1,6 +1,12 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  radius,
+  sizes,
+  spacing,
+  useIsCompact,
+} from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,6 +25,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isDense = useIsCompact() && options.length > 2;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -30,10 +37,14 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChecked && styles.checked]}
+            style={[
+              styles.segment,
+              isDense && styles.denseSegment,
+              isChecked && styles.checked,
+            ]}
           >
             <Text
-              variant="bodyStrong"
+              variant={isDense ? 'captionStrong' : 'bodyStrong'}
               color={isChecked ? 'onPrimary' : 'textMuted'}
               isCentered
             >
@@ -63,5 +74,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control,
   },
+  denseSegment: { paddingHorizontal: spacing.xs },
   checked: { backgroundColor: colors.primary },
 }));

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radius, spacing } from '../../theme';
+import { createThemedStyles, radius, spacing, useIsCompact } from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MessageText } from './MessageText';
 
-interface StateMessageProps {
+const circleSize = 120;
+const compactCircleSize = 80;
+
+export interface StateMessageProps {
   title: string;
   message?: string;
   /** The icon in the circle. `artwork` replaces it with a drawing. */
@@ -15,28 +18,27 @@ interface StateMessageProps {
   children?: ReactNode;
 }
 
-/** An empty, error or offline state. Place it in a ScrollBody or a list. */
+/** An empty, error or offline state. StateView gives it a screen of its own. */
 export function StateMessage({
   title,
   message,
   icon,
-  artwork = icon && <Icon name={icon} size={56} color="primaryText" />,
+  artwork,
   children,
 }: StateMessageProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
+  const size = isCompact ? compactCircleSize : circleSize;
   return (
-    <View aria-live="polite" style={styles.state}>
-      <View style={styles.circle}>{artwork}</View>
-      <View style={styles.text}>
-        <Text role="heading" variant="section" isCentered>
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textMuted" isCentered>
-            {message}
-          </Text>
-        ) : null}
+    <View
+      aria-live="polite"
+      style={[styles.state, isCompact && styles.compactState]}
+    >
+      <View style={[styles.circle, { width: size, height: size }]}>
+        {artwork ??
+          (icon && <Icon name={icon} size={size * 0.45} color="primaryText" />)}
       </View>
+      <MessageText title={title} message={message} />
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
@@ -44,19 +46,22 @@ export function StateMessage({
 
 const useStyles = createThemedStyles(colors => ({
   state: {
+    alignSelf: 'center',
     alignItems: 'center',
     gap: spacing.lg,
-    paddingVertical: spacing.xl,
+    width: '100%',
+    maxWidth: 340,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
+  compactState: { paddingTop: spacing.lg },
   circle: {
-    width: 132,
-    height: 132,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.primarySubtle,
   },
-  text: { gap: spacing.xs, maxWidth: 320 },
-  actions: { width: '100%', maxWidth: 320, gap: spacing.sm },
+
+  actions: { alignSelf: 'stretch', gap: spacing.sm, paddingTop: spacing.xs },
 }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, maxFontScale, radius, sizes } from '../../theme';
+import { createThemedStyles, radius, sizes } from '../../theme';
 import { useDialog } from './DialogProvider';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -87,12 +87,7 @@ export function Stepper({
         onPress={askForQuantity}
         style={styles.value}
       >
-        <Text
-          variant="bodyStrong"
-          color="primaryText"
-          isTabular
-          maxFontSizeMultiplier={maxFontScale.bar}
-        >
+        <Text variant="subtitle" color="primaryText" isTabular>
           {value}
         </Text>
       </Touchable>

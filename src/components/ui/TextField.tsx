@@ -95,7 +95,12 @@ export function TextField({
       {message || counter ? (
         <View style={styles.footer}>
           <FieldMessage hint={hint} error={error} />
-          <Text variant="caption" color="textMuted" isTabular>
+          <Text
+            variant="caption"
+            color="textMuted"
+            isTabular
+            style={styles.counter}
+          >
             {counter}
           </Text>
         </View>
@@ -138,6 +143,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: spacing.md,
     textAlignVertical: 'top',
   },
+  counter: { flexShrink: 0 },
   footer: {
     flexDirection: 'row',
     justifyContent: 'space-between',

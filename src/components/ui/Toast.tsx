@@ -3,7 +3,14 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ToastContent } from '../../context/ToastContext';
-import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  radius,
+  sizes,
+  spacing,
+  useIsCompact,
+  useIsSingleColumn,
+} from '../../theme';
 import { Button } from './Button';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
@@ -18,6 +25,8 @@ interface ToastProps {
 /** Sits under the header, clear of the keyboard and of each screen's main action. */
 export function Toast({ toast, onDismiss }: ToastProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
+  const isSingleColumn = useIsSingleColumn();
   const insets = useSafeAreaInsets();
   const { progress, shownContent } = useTransition(toast);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -34,7 +43,8 @@ export function Toast({ toast, onDismiss }: ToastProps) {
       aria-hidden={!toast}
       style={[
         styles.toast,
-        { top: insets.top + sizes.header + spacing.sm },
+        // Overlaps the header's edge, so it covers a search field there entirely.
+        { top: insets.top + sizes.header - spacing.xxs },
         !toast && styles.inert,
         animatedStyle,
       ]}
@@ -43,9 +53,12 @@ export function Toast({ toast, onDismiss }: ToastProps) {
         role="alert"
         label={message ? `${title}. ${message}` : title}
         onPress={onDismiss}
-        style={styles.body}
+        style={[styles.body, isSingleColumn && styles.fullWidthBody]}
       >
-        <IconCircle tone={tone} />
+        <IconCircle
+          tone={tone}
+          size={isCompact ? sizes.icon + spacing.sm : undefined}
+        />
         <View style={styles.text}>
           <Text variant="bodyStrong">{title}</Text>
           {message ? (
@@ -72,11 +85,13 @@ export function Toast({ toast, onDismiss }: ToastProps) {
 const useStyles = createThemedStyles(colors => ({
   toast: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: spacing.md,
+    right: spacing.md,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1,
@@ -87,11 +102,13 @@ const useStyles = createThemedStyles(colors => ({
   },
   inert: { pointerEvents: 'none' },
   body: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '65%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
+  fullWidthBody: { flexBasis: '100%' },
   text: { flex: 1 },
 }));

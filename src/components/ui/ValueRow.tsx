@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsSingleColumn } from '../../theme';
 import { Text } from './Text';
 
 /** A label and its value, as a row of a ListCard. */
 export function ValueRow({ label, value }: { label: string; value: string }) {
+  const isSingleColumn = useIsSingleColumn();
   return (
-    <View accessible style={styles.row}>
-      <Text color="textMuted" style={styles.label}>
+    <View accessible style={isSingleColumn ? styles.column : styles.row}>
+      <Text color="textMuted" style={!isSingleColumn && styles.label}>
         {label}
       </Text>
-      <Text variant="bodyStrong" style={styles.value}>
+      <Text variant="bodyStrong" style={!isSingleColumn && styles.value}>
         {value}
       </Text>
     </View>
@@ -25,6 +26,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
+  column: { paddingVertical: spacing.sm },
   label: { maxWidth: '55%' },
   value: { flex: 1, textAlign: 'right' },
 });

@@ -2,13 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { LabelSheetView } from '../../components/labels/LabelSheetView';
-import {
-  Button,
-  QueryView,
-  Screen,
-  ScrollBody,
-  StateMessage,
-} from '../../components/ui';
+import { Button, QueryView, Screen, StateView } from '../../components/ui';
 import { useBinLabels } from '../../hooks/useBinLabels';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -31,18 +25,17 @@ export function BinLabelsScreen({
                 omittedCount={productIds.length - labels.length}
               />
             ) : (
-              <ScrollBody>
-                <StateMessage
-                  icon="label-off-outline"
-                  title={t('labels.empty.title')}
-                  message={t('labels.empty.message')}
-                >
-                  <Button
-                    label={t('labels.empty.action')}
-                    onPress={navigation.goBack}
-                  />
-                </StateMessage>
-              </ScrollBody>
+              <StateView
+                icon="label-off-outline"
+                title={t('labels.empty.title')}
+                message={t('labels.empty.message')}
+              >
+                <Button
+                  variant="outlined"
+                  label={t('common.goBack')}
+                  onPress={navigation.goBack}
+                />
+              </StateView>
             )
           }
         </QueryView>

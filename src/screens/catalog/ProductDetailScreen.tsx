@@ -54,12 +54,10 @@ export function ProductDetailScreen({
               {product.active && <AddWithQuantityBar product={product} />}
             </>
           ) : (
-            <ScrollBody>
-              <UnavailableState
-                title={t('catalog.detail.missing.title')}
-                message={t('catalog.detail.missing.message')}
-              />
-            </ScrollBody>
+            <UnavailableState
+              title={t('catalog.detail.missing.title')}
+              message={t('catalog.detail.missing.message')}
+            />
           )
         }
       </QueryView>

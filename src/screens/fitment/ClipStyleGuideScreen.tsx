@@ -10,7 +10,6 @@ import {
   ScrollBody,
   Section,
   StateMessage,
-  Text,
 } from '../../components/ui';
 import { useClipStyles } from '../../hooks/useCatalogRecords';
 import { useCatalogRefreshControl } from '../../hooks/useCatalogSync';
@@ -36,10 +35,10 @@ export function ClipStyleGuideScreen({
                   message={t('fitment.guide.empty.message')}
                 />
               ) : (
-                <Section title={t('fitment.guide.question')}>
-                  <Text color="textMuted">
-                    {t('fitment.guide.instructions')}
-                  </Text>
+                <Section
+                  title={t('fitment.guide.question')}
+                  description={t('fitment.guide.instructions')}
+                >
                   <View style={styles.tiles}>
                     {clipStyles.map(clipStyle => (
                       <ClipStyleTile
@@ -68,6 +67,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.md,
-    paddingTop: spacing.sm,
   },
 });

@@ -32,7 +32,9 @@ test('Add puts the product on the pad', async () => {
   await openAccord();
   await pressButton('Add AZ-FN05');
 
-  expect(await screen.findByText('1 line · 1 box')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Quantity of AZ-FN05: 1' }),
+  ).toBeOnTheScreen();
 });
 
 test('a rule published while the result is open replaces it', async () => {
@@ -98,6 +100,28 @@ test('a lead-free shop sees no lead, and how much was hidden', async () => {
 });
 
 describe('a balancer reading', () => {
+  function getProductRow(partNumber: string) {
+    return screen.getByRole('button', { name: new RegExp(`, ${partNumber}$`) });
+  }
+
+  test.each([
+    ['25', 'Clip', ['25 g, Clip-on · exact']],
+    ['27', 'Clip', ['25 g, Clip-on · 2 g under', '30 g, Clip-on · 3 g over']],
+    ['20', 'Tape', ['2 × 10 g, Tape · exact', '4 × 5 g, Tape · exact']],
+  ])(
+    'of %s in %s mode is answered under the field',
+    async (reading, mode, expected) => {
+      await openAccord();
+      await enterReading(reading);
+      await chooseOption(mode);
+
+      const actual = screen
+        .getAllByLabelText(/, (Clip-on|Tape) · /)
+        .map(answer => answer.props['aria-label'].replace(/\s/g, ' '));
+      expect(actual).toEqual(expected);
+    },
+  );
+
   test('in clip mode lists the exact size', async () => {
     await openAccord();
     await enterReading('25');
@@ -110,8 +134,8 @@ describe('a balancer reading', () => {
     await openAccord();
     await enterReading('27');
 
-    expect(screen.getByText('AZ-FN25 · 2 g under')).toBeOnTheScreen();
-    expect(screen.getByText('AZ-FN30 · 3 g over')).toBeOnTheScreen();
+    expect(getProductRow('AZ-FN25')).toHaveTextContent(/2 g under$/);
+    expect(getProductRow('AZ-FN30')).toHaveTextContent(/3 g over$/);
   });
 
   test('in tape mode gives segments and no clips', async () => {
@@ -119,9 +143,9 @@ describe('a balancer reading', () => {
     await enterReading('36g');
     await chooseOption('Tape');
 
-    expect(
-      screen.getByText('AZ-ST05G · 7 segments, 1 g under'),
-    ).toBeOnTheScreen();
+    expect(getProductRow('AZ-ST05G')).toHaveTextContent(
+      /7 segments, 1 g under$/,
+    );
     expect(screen.queryByText('Clip-on weights')).toBeNull();
   });
 

@@ -5,7 +5,7 @@ import { MatchedFitment } from '../../components/fitment/MatchedFitment';
 import { TrimChoice } from '../../components/fitment/TrimChoice';
 import { UnmatchedFitment } from '../../components/fitment/UnmatchedFitment';
 import { VehicleCard } from '../../components/fitment/VehicleCard';
-import { PadPill } from '../../components/order/PadPill';
+
 import { QueryView, Screen } from '../../components/ui';
 import { listCoveredRims } from '../../domain/fitment';
 import { useFitmentResult } from '../../hooks/useFitment';
@@ -45,7 +45,6 @@ export function FitmentResultScreen({
           }}
         </QueryView>
       </CatalogGate>
-      <PadPill />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import {
   QueryView,
   Screen,
   ScrollBody,
-  StateMessage,
+  StateView,
   Text,
 } from '../../components/ui';
 import type { Article } from '../../domain/catalog';
@@ -22,24 +22,25 @@ export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>) {
   return (
     <Screen title={t(`knowledge.kind.${query.data?.kind ?? 'article'}`)}>
       <QueryView query={query}>
-        {article => (
-          <ScrollBody>
-            {article ? (
+        {article =>
+          article ? (
+            <ScrollBody>
               <ArticleContent article={article} />
-            ) : (
-              <StateMessage
-                icon="book-remove-outline"
-                title={t('knowledge.withdrawn.title')}
-                message={t('knowledge.withdrawn.message')}
-              >
-                <Button
-                  label={t('knowledge.withdrawn.action')}
-                  onPress={navigation.goBack}
-                />
-              </StateMessage>
-            )}
-          </ScrollBody>
-        )}
+            </ScrollBody>
+          ) : (
+            <StateView
+              icon="book-remove-outline"
+              title={t('knowledge.withdrawn.title')}
+              message={t('knowledge.withdrawn.message')}
+            >
+              <Button
+                variant="outlined"
+                label={t('common.goBack')}
+                onPress={navigation.goBack}
+              />
+            </StateView>
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -44,7 +44,6 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
                     getItems={() => order.lines}
                   />
                   <Button
-                    icon="content-copy"
                     label={t('order.detail.copy')}
                     onPress={() => copyToPad(order.lines)}
                   />

@@ -88,7 +88,14 @@ it('re-renders only the row and the totals on a stepper tap', async () => {
   const actual = new Set(textSpy.mock.calls.map(([props]) => props.children));
   expect(actual).toEqual(
     new Set([
-      ...['Weight PART-3', 'Discontinued', 'PART-3', '“Note 3”', 4],
+      ...[
+        'Weight PART-3',
+        'Discontinued',
+        'PART-3',
+        'Edit note',
+        '“Note 3”',
+        4,
+      ],
       ...['200 lines · 20,102 boxes', 'Clear pad'],
     ]),
   );

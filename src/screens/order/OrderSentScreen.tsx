@@ -53,9 +53,14 @@ export function OrderSentScreen({
             {t('order.sent.title')}
           </Text>
           {order && (
-            <Text color="textMuted" isCentered>
-              {t('order.sent.message', { totals: formatTotals(order.lines) })}
-            </Text>
+            <View>
+              <Text variant="heading" isCentered isTabular>
+                {formatTotals(order.lines)}
+              </Text>
+              <Text color="textMuted" isCentered>
+                {t('order.sent.message')}
+              </Text>
+            </View>
           )}
         </View>
         {order && <OrderFacts order={order} />}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackToPadMessage } from '../../components/order/BackToPadMessage';
 import { SavedListCard } from '../../components/order/SavedListCard';
-import { QueryView, Screen, ScrollBody } from '../../components/ui';
+import { QueryView, Screen, ScrollBody, Text } from '../../components/ui';
 import { useSavedLists } from '../../hooks/useSavedLists';
 
 export function SavedListsScreen() {
@@ -21,6 +21,9 @@ export function SavedListsScreen() {
           ) : (
             <ScrollBody>
               <SavedListCard lists={lists} />
+              <Text variant="caption" color="textMuted" isCentered>
+                {t('order.lists.emptyMessage')}
+              </Text>
             </ScrollBody>
           )
         }

@@ -1,6 +1,5 @@
 import type { BarcodeType } from 'expo-camera';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { CatalogGate } from '../../components/catalog/CatalogGate';
 import { ScannedLines } from '../../components/scanner/ScannedLines';
@@ -8,6 +7,7 @@ import { ScannerView } from '../../components/scanner/ScannerView';
 import { UnknownCodeNotice } from '../../components/scanner/UnknownCodeNotice';
 import {
   Button,
+  ButtonRow,
   Screen,
   useDialog,
   useIsOverlayOpen,
@@ -16,7 +16,6 @@ import { MAX_FREE_TEXT_LENGTH } from '../../domain/orderLine';
 import { useCatalogStatus } from '../../hooks/useCatalogStatus';
 import { useProductScanner } from '../../hooks/useProductScanner';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
 
 const barcodeTypes: BarcodeType[] = ['ean13', 'upc_a', 'code128'];
 
@@ -81,25 +80,15 @@ export function ProductScannerScreen({
           onDismiss={scanner.dismissUnknownCode}
         />
       )}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           variant="outlined"
           icon="keyboard-outline"
           label={t('scanner.product.manualEntry')}
           onPress={askForCode}
-          style={styles.action}
         />
-        <Button
-          label={t('common.done')}
-          onPress={() => navigation.goBack()}
-          style={styles.action}
-        />
-      </View>
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      </ButtonRow>
     </ScannerView>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, maxWidth: '100%' },
-});
