@@ -5,24 +5,29 @@ import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 
 import { repositoryDirectory } from '../../dev/tools/paths';
-import { durations } from '../../src/theme/metrics';
+
 import { AppPage } from '../browser/AppPage';
 import { launchChromium } from '../browser/chromium';
 import { buildPreview, servePreview } from '../browser/preview';
 import { captureConsole } from './captureConsole';
-import type { Scene } from './scene';
+import { captureState } from './captureState';
+import type { Capture, Scene } from './scene';
 import { catalogScenes } from './scenes/catalog';
 import { fitmentScenes } from './scenes/fitment';
 import { knowledgeScenes } from './scenes/knowledge';
 import { orderScenes } from './scenes/order';
+import { scannerScenes } from './scenes/scanner';
 import { settingsScenes } from './scenes/settings';
+import { storageScenes } from './scenes/storage';
 
 const scenes = [
   ...fitmentScenes,
   ...catalogScenes,
+  ...scannerScenes,
   ...orderScenes,
   ...knowledgeScenes,
   ...settingsScenes,
+  ...storageScenes,
 ];
 
 /** Every pair of colour scheme, width and language occurs in one variant. */
@@ -48,27 +53,35 @@ async function captureScene(
   scene: Scene,
   variant: (typeof variants)[number],
 ) {
-  const app = await AppPage.open(browser, previewUrl, { ...scene, ...variant });
+  const app = await AppPage.open(browser, previewUrl, {
+    ...scene,
+    ...variant,
+    reducedMotion: 'reduce',
+  });
   app.page.on('pageerror', error =>
     console.error(`${scene.name}: ${error.stack}`),
   );
-  async function capture(stateName: string) {
-    await app.page.waitForTimeout(2 * durations.transition);
-    await app.page.screenshot({
-      path: path.join(
-        outputDirectory,
-        variant.name,
-        `${scene.name}-${stateName}.png`,
-      ),
-    });
+  const getFilePath = (stateName: string) =>
+    path.join(outputDirectory, variant.name, `${scene.name}-${stateName}.png`);
+  function reportFailure(message: string) {
+    console.error(`${variant.name} ${scene.name} failed: ${message}`);
+    process.exitCode = 1;
   }
+  const capture: Capture = async (stateName, marker) => {
+    const isText = typeof marker === 'string' || marker instanceof RegExp;
+    const problems = await captureState(
+      app.page,
+      isText ? app.getText(marker) : marker,
+      getFilePath(stateName),
+    );
+    problems.forEach(problem => reportFailure(`${stateName}: ${problem}`));
+  };
   try {
     await scene.run(app, capture);
     console.log(`${variant.name} ${scene.name}`);
   } catch (error) {
-    await capture('FAILED');
-    console.error(`${variant.name} ${scene.name} failed: ${error}`);
-    process.exitCode = 1;
+    await app.page.screenshot({ path: getFilePath('FAILED') });
+    reportFailure(String(error));
   } finally {
     await app.close();
   }

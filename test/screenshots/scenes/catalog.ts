@@ -20,26 +20,26 @@ export const catalogScenes: Scene[] = [
     async run(app, capture) {
       const { t } = app;
       await openCatalog(app, '');
-      await capture('all');
+      await capture('all', 'FS-AW025');
       await app.press(t('catalog.rail.clip'));
       await app.press(
         t('catalog.filters.filterBy', { name: t('catalog.filters.line') }),
       );
       await app.press('Apex');
       await app.press('MC');
-      await capture('filter-sheet');
+      await capture('filter-sheet', t('catalog.filters.show', { count: 12 }));
       await app.press(t('catalog.filters.show', { count: 12 }));
       await app.press(t('order.addPart', { part: 'AZ-MC050' }));
-      await capture('filtered');
+      await capture('filtered', t('order.viewPad'));
       await app.press(t('catalog.rail.tool'));
       await app.press(t('catalog.filters.clear'));
       await app.press(t('catalog.rail.other'));
-      await capture('other-parts');
+      await capture('other-parts', 'FS-DISPENSER');
       await app.press(t('catalog.rail.all'));
       await app.fill(t('catalog.searchLabel'), 'p 1 oz');
-      await capture('lead');
+      await capture('lead', 'FL-P100');
       await app.fill(t('catalog.searchLabel'), 'spark plug');
-      await capture('no-match');
+      await capture('no-match', t('catalog.noResults.title'));
       await app.fill(t('catalog.searchLabel'), 'tape');
       await app.page.evaluate(() => {
         rimwise.catalogApi.setUnreachable(true);
@@ -47,7 +47,7 @@ export const catalogScenes: Scene[] = [
       await app.openTab('FitmentTab');
       await app.press(t('catalog.sync.current'));
       await app.openTab('CatalogTab');
-      await capture('refresh-failed');
+      await capture('refresh-failed', t('catalog.sync.savedCopy'));
     },
   },
   {
@@ -55,16 +55,31 @@ export const catalogScenes: Scene[] = [
     async run(app, capture) {
       const { t } = app;
       await openProduct(app, 'AZ-MC125');
-      await capture('detail');
+      await capture('detail', t('catalog.detail.sizes'));
       await app.press(t('catalog.detail.allSizes'));
       await app.press(t('order.addPart', { part: 'AZ-MC050' }));
-      await capture('size-grid');
+      await capture('size-grid', t('order.viewPad'));
+      await app.press(
+        t('common.stepper.value', { subject: 'AZ-MC050', value: 1 }),
+      );
+      await app.fill(t('common.stepper.field'), '1200');
+      await app.press(t('common.stepper.confirm'));
+      await capture(
+        'quantity-dialog',
+        t('common.stepper.range', { min: 1, max: 999 }),
+      );
+      await app.press(t('common.cancel'));
+      await app.press(
+        t('catalog.sizeGrid.binLabelsFor', { series: 'MC coated zinc' }),
+      );
+      await capture('bin-labels', t('labels.hint'));
+      await app.press(t('common.back'));
       await app.press(t('common.back'));
       await app.press(t('catalog.detail.add'));
       await app
         .getText(t('catalog.detail.articles'))
         .evaluate(node => node.scrollIntoView());
-      await capture('added');
+      await capture('added', t('catalog.detail.added', { count: 1 }));
       await app.page.evaluate(
         product =>
           rimwise.catalogApi.publish({
@@ -75,12 +90,11 @@ export const catalogScenes: Scene[] = [
       await app
         .getText(t('catalog.detail.discontinued.title'))
         .scrollIntoViewIfNeeded();
-      await capture('discontinued');
+      await capture('discontinued', t('catalog.detail.discontinued.title'));
       await app.page.evaluate(() =>
         rimwise.catalogApi.publish({ deleted: { productIds: ['az-mc125'] } }),
       );
-      await app.waitForText(t('catalog.detail.missing.title'));
-      await capture('deleted');
+      await capture('deleted', t('catalog.detail.missing.title'));
     },
   },
   {
@@ -88,9 +102,9 @@ export const catalogScenes: Scene[] = [
     settings: { leadFreeOnly: true, unit: 'g' },
     async run(app, capture) {
       await openCatalog(app, 'p 1 oz');
-      await capture('hidden');
+      await capture('hidden', app.t('catalog.lead.hidden', { count: 1 }));
       await openProduct(app, 'FS-RACK96');
-      await capture('long-name');
+      await capture('long-name', app.t('catalog.detail.boxQuantity'));
     },
   },
   {
@@ -98,13 +112,13 @@ export const catalogScenes: Scene[] = [
     prepare: ({ catalogApi }) => catalogApi.setUnreachable(true),
     async run(app, capture) {
       await app.openTab('CatalogTab');
-      await capture('offline');
+      await capture('offline', app.t('catalog.sync.missing.title'));
       await app.page.evaluate(() => {
         rimwise.catalogApi.setUnreachable(false);
         rimwise.catalogApi.pauseDownloads();
       });
       await app.press(app.t('catalog.sync.missing.action'));
-      await capture('downloading');
+      await capture('downloading', app.t('catalog.sync.phase.downloading'));
     },
   },
 ];

@@ -14,44 +14,38 @@ async function decodeVin(app: AppPage, vin: string) {
   await app.press(app.t('fitment.vin.decode'));
 }
 
-async function typeCode(app: AppPage, code: string) {
-  await app.press(app.t('scanner.product.manualEntry'));
-  await app.fill(app.t('scanner.product.codeLabel'), code);
-  await app.press(app.t('scanner.product.confirmCode'));
-}
-
-async function openProductScanner(app: AppPage) {
-  await app.openTab('CatalogTab');
-  await app.press(app.t('catalog.scan'));
-}
-
 export const fitmentScenes: Scene[] = [
   {
     name: 'fitment-vin',
     async run(app, capture) {
       const { t } = app;
-      await app.waitForText(t('catalog.sync.current'));
-      await capture('home-empty');
+      await capture('home-empty', t('catalog.sync.current'));
       await app.press(t('fitment.vin.label'));
-      await capture('empty');
+      await capture('empty', t('fitment.vin.length'));
       await decodeVin(app, vins.wrongCheckDigit);
-      await app.waitForText(t('fitment.failure.unknownVin.title'));
-      await capture('not-recognised');
+      await capture('not-recognised', t('fitment.failure.unknownVin.title'));
+      for (const failure of ['unreachable', 'quota'] as const) {
+        await app.page.evaluate(
+          value => rimwise.vehicleService.setFailure(value),
+          failure,
+        );
+        await decodeVin(app, vins.accord);
+        await capture(failure, t(`fitment.failure.${failure}.title`));
+      }
+      await app.page.evaluate(() => rimwise.vehicleService.setFailure(null));
       await decodeVin(app, vins.tesla);
-      await app.waitForText(t('fitment.result.noMatch.title'));
-      await capture('no-match');
+      await capture('no-match', t('fitment.result.noMatch.title'));
       await app.press(t('common.back'));
       await decodeVin(app, vins.camry);
-      await app.waitForText(t('fitment.result.needsTrim.alloy'));
-      await capture('needs-trim');
+      await capture('needs-trim', t('fitment.result.needsTrim.alloy'));
       await app.press('XSE');
-      await capture('trim-chosen');
+      await capture('trim-chosen', t('fitment.result.checkFlange'));
       await app.press(t('common.back'));
       await decodeVin(app, vins.f150);
-      await app.waitForText(t('fitment.groups.clip'));
+      await app.waitForText(t('fitment.result.checkFlange'));
       await app.openTab('FitmentTab');
       await app.getControl(/Tesla/).scrollIntoViewIfNeeded();
-      await capture('home-recent');
+      await capture('home-recent', /Tesla/);
     },
   },
   {
@@ -67,19 +61,28 @@ export const fitmentScenes: Scene[] = [
       }
       await app.press(t('fitment.vin.label'));
       await decodeVin(app, vins.accord);
-      await app.waitForText(t('fitment.result.tape'));
-      await capture('all');
+      await capture('all', t('fitment.result.tape'));
       await app.fill(readingLabel, '1.25');
+      await capture(
+        'answer',
+        t('fitment.balancer.answer.clip', { difference: '' }),
+      );
+      await app.fill(readingLabel, '35 g');
       await app.press(t('order.addPart', { part: 'AZ-FN35' }));
       await scrollToReading();
-      await capture('clip');
+      await capture(
+        'clip',
+        t('fitment.balancer.answer.clip', {
+          difference: t('fitment.balancer.exact'),
+        }),
+      );
       await app.press(t('fitment.balancer.modes.tape'), 'radio');
-      await capture('tape');
+      await capture('tape', '7 × 5 g');
       await app.press(new RegExp(t('fitment.rim.steel')), 'radio');
       await scrollToReading();
-      await capture('no-tape');
+      await capture('no-tape', t('fitment.balancer.noProducts.tape.title'));
       await app.fill(readingLabel, 'abc');
-      await capture('invalid');
+      await capture('invalid', t('fitment.balancer.invalid.oz'));
     },
   },
   {
@@ -87,19 +90,22 @@ export const fitmentScenes: Scene[] = [
     async run(app, capture) {
       const { t } = app;
       await app.press(t('fitment.picker.title.service'));
-      await capture('years');
+      await capture('years', '2018');
       await app.press('2018');
-      await capture('makes');
+      await capture('makes', 'Acura');
       await app.fill(t('fitment.picker.make.filter'), 'zz');
-      await capture('no-match');
+      await capture(
+        'no-match',
+        t('fitment.picker.noMatch.title', { filterText: 'zz' }),
+      );
       await app.fill(t('fitment.picker.make.filter'), 'toy');
       await app.press('Toyota');
       await app.press('Prius');
-      await capture('no-trims');
+      await capture('no-trims', t('fitment.picker.noTrims.title'));
       await app.press(t('fitment.picker.change', { value: 'Prius' }));
       await app.press('Camry');
       await app.press('XSE');
-      await capture('trims');
+      await capture('trims', t('fitment.picker.trim.title'));
     },
   },
   {
@@ -111,73 +117,29 @@ export const fitmentScenes: Scene[] = [
     async run(app, capture) {
       const { t } = app;
       await app.press(t('fitment.picker.title.service'));
-      await capture('picker');
+      await capture('picker', t('fitment.failure.offline.title'));
+      await app.page.evaluate(() => rimwise.vehicleService.setFailure('quota'));
+      await app.press(t('common.retry'));
+      await capture('picker-quota', t('fitment.failure.quota.title'));
+      await app.page.evaluate(() =>
+        rimwise.vehicleService.setFailure('offline'),
+      );
       await app.openTab('FitmentTab');
       await app.press(t('fitment.vin.label'));
       await decodeVin(app, vins.accord);
-      await capture('vin');
+      await capture('vin', t('fitment.failure.offline.title'));
       await app.press(t('fitment.openPicker.savedGuide'));
-      await capture('not-downloaded');
+      await capture('not-downloaded', t('catalog.sync.missing.title'));
     },
   },
   {
     name: 'fitment-guide',
     async run(app, capture) {
       await app.press(new RegExp(app.t('fitment.guide.title')));
-      await app.getControl(/^MC/).waitFor();
-      await capture('styles');
+
+      await capture('styles', app.t('fitment.guide.question'));
       await app.press(/^MC/);
-      await capture('style');
-    },
-  },
-  {
-    name: 'scanner',
-    permissions: ['camera'],
-    async run(app, capture) {
-      const { t } = app;
-      await app.press(t('fitment.vin.label'));
-      await app.press(t('fitment.vin.scan'));
-      await app.press(t('scanner.torchOn'));
-      await capture('vin');
-      await app.press(t('common.close'));
-      await openProductScanner(app);
-      await capture('empty');
-      await typeCode(app, 'FS-ST025');
-      await typeCode(app, 'AZ-MC125');
-      await app.waitForText(/AZ-MC125 ·/);
-      await capture('added');
-      await typeCode(app, 'AZ-AW300');
-      await capture('discontinued');
-      await typeCode(app, '2000000000015');
-      await capture('unknown');
-    },
-  },
-  {
-    name: 'scanner-failed',
-    permissions: ['camera'],
-    prepare: () => {
-      navigator.mediaDevices.getUserMedia = () =>
-        Promise.reject(new DOMException('Camera in use', 'NotReadableError'));
-    },
-    async run(app, capture) {
-      await openProductScanner(app);
-      await app.waitForText(app.t('scanner.camera.failed.title'));
-      await capture('product');
-    },
-  },
-  {
-    name: 'scanner-denied',
-    permissions: [],
-    async run(app, capture) {
-      const { t } = app;
-      await app.press(t('fitment.vin.label'));
-      await app.press(t('fitment.vin.scan'));
-      await app.waitForText(t('scanner.camera.denied.title'));
-      await capture('vin');
-      await app.press(t('scanner.vin.manualEntry'));
-      await openProductScanner(app);
-      await app.waitForText(t('scanner.camera.denied.title'));
-      await capture('product');
+      await capture('style', app.t('fitment.guide.vehicles'));
     },
   },
 ];

@@ -6,31 +6,32 @@ export const knowledgeScenes: Scene[] = [
     async run(app, capture) {
       const { t } = app;
       await app.openTab('KnowledgeTab');
-      await app.getControl(t('knowledge.tabs.policies'), 'radio').waitFor();
-      await capture('articles');
+
+      await capture('articles', 'Applying adhesive weights');
       await app.press(t('knowledge.tabs.policies'), 'radio');
-      await capture('policies');
+      await capture('policies', 'Limited warranty');
       await app.press(t('knowledge.tabs.contacts'), 'radio');
-      await capture('contacts');
+      await capture('contacts', 'orders@example.com');
       await app.fill(t('knowledge.search'), 'clip');
-      await capture('no-match');
+      await capture('no-match', t('knowledge.noMatch.message'));
       await app.press(new RegExp(t('knowledge.tabs.articles')), 'radio');
-      await capture('search');
+      await capture('search', /clip styles/i);
       await app.press(/clip styles/i);
-      await capture('article');
-      await app.getText('Stamped in').evaluate(node => node.scrollIntoView());
-      await capture('article-table');
+      await capture('article', 'Styles at a glance');
+      await app
+        .getText('Styles at a glance')
+        .evaluate(node => node.scrollIntoView());
+      await capture('article-table', 'Stamped in');
       await app.press(t('common.back'));
       await app.press(/installing clip-on/i);
       await app.getControl(t('knowledge.video.play')).scrollIntoViewIfNeeded();
-      await capture('article-video');
+      await capture('article-video', t('knowledge.video.play'));
       await app.page.evaluate(() =>
         rimwise.catalogApi.publish({
           deleted: { articleIds: ['installing-clip-on-weights'] },
         }),
       );
-      await app.waitForText(t('knowledge.withdrawn.title'));
-      await capture('article-withdrawn');
+      await capture('article-withdrawn', t('knowledge.withdrawn.title'));
     },
   },
   {
@@ -38,7 +39,7 @@ export const knowledgeScenes: Scene[] = [
     prepare: ({ catalogApi }) => catalogApi.setUnreachable(true),
     async run(app, capture) {
       await app.openTab('KnowledgeTab');
-      await capture('not-downloaded');
+      await capture('not-downloaded', app.t('catalog.sync.missing.title'));
     },
   },
 ];

@@ -12,7 +12,6 @@ import {
 import type { Scene } from '../scene';
 import { seedUserData } from '../seedUserData';
 
-const SCROLL_DURATION_MS = 1500;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 function buildCatalogLine(partNumber: string, quantity: number, note = '') {
@@ -62,22 +61,21 @@ export const orderScenes: Scene[] = [
     async run(app, capture) {
       const { t } = app;
       await app.openTab('OrderPadTab');
-      await capture('pad');
+      await capture('pad', t('order.pad.emptyTitle'));
       await app.press(t('order.history.title'));
-      await app.waitForText(t('order.history.emptyTitle'));
-      await capture('history');
+      await capture('history', t('order.history.emptyTitle'));
       await app.press(t('order.backToPad'));
       await app.press(t('order.lists.title'));
-      await capture('lists');
+      await capture('lists', t('order.lists.emptyTitle'));
       await app.press(t('order.backToPad'));
       await app.press(t('order.freeText.action'));
       await app.fill(t('order.freeText.field'), 'Valve caps, black');
-      await capture('free-text');
+      await capture('free-text', t('order.freeText.title'));
       await app.press(t('order.add'));
       await app.press(t('order.pad.send'));
-      await capture('no-recipient');
+      await capture('no-recipient', t('order.recipient.missing'));
       await app.press(t('order.recipient.pick'));
-      await capture('contacts');
+      await capture('contacts', 'orders@example.com');
     },
   },
   {
@@ -87,28 +85,29 @@ export const orderScenes: Scene[] = [
       const { t } = app;
       await seedUserData(app, database => seedPad(database, usualLines));
       await app.openTab('OrderPadTab');
-      await capture('pad');
+      await capture('pad', 'AZ-MC050');
       await app.press(t('order.line.addNoteFor', { part: 'AZ-MC050' }));
-      await capture('note');
+      await capture('note', t('order.line.noteHint'));
       await app.press(t('order.line.remove'));
-      await capture('removed');
+      await capture('removed', t('order.pad.removed'));
       await app.press(t('common.undo'));
       await app.press(t('order.pad.clear'));
-      await capture('clear');
+      await capture('clear', t('order.pad.clearTitle'));
       await app.press(t('common.cancel'));
       await app.fill(t('order.header.poReference'), sampleHeader.poReference);
-      await app.getControl(t('order.recipient.pick')).scrollIntoViewIfNeeded();
-      await capture('details');
+      await app
+        .getText(t('order.header.title'))
+        .evaluate(node => node.scrollIntoView());
+      await capture('details', t('order.header.title'));
       await app.press(t('order.pad.send'));
-      await capture('preview');
+      await capture('preview', t('order.preview.openMail'));
       await app.press(t('order.preview.openMail'));
-      await capture('composer');
+      await capture('composer', 'New message');
       await app.page.reload();
-      await app.waitForText(t('order.question.title'));
-      await capture('question');
+      await capture('question', t('order.question.title'));
       await app.press(t('order.question.yes'));
-      await app.waitForText(sampleHeader.poReference);
-      await capture('sent');
+
+      await capture('sent', sampleHeader.poReference);
     },
   },
   {
@@ -121,10 +120,9 @@ export const orderScenes: Scene[] = [
       await seedUserData(app, database => seedPad(database, usualLines));
       await app.openTab('OrderPadTab');
       await openComposer(app);
-      await capture('fallback');
+      await capture('fallback', app.t('order.sending.noMailTitle'));
       await app.press(app.t('common.cancel'));
-      await app.waitForText(app.t('order.sending.cancelled'));
-      await capture('not-sent');
+      await capture('not-sent', app.t('order.sending.cancelled'));
     },
   },
   {
@@ -137,20 +135,25 @@ export const orderScenes: Scene[] = [
         await seedPad(database, flaggedLines);
       });
       await app.openTab('OrderPadTab');
-      await app.waitForText(t('order.line.discontinued'));
-      await capture('pad');
+      await capture('pad', t('order.line.discontinued'));
       const row = await app.getText('AZ-MC125').boundingBox();
       const y = row?.y ?? 0;
       await app.page.mouse.move(180, y - 10);
       await app.page.mouse.down();
       await app.page.mouse.move(40, y - 10, { steps: 10 });
       await app.page.mouse.up();
-      await capture('swipe');
+      await capture(
+        'swipe',
+        app.getControl(t('order.line.removePart', { part: 'AZ-MC125' })),
+      );
       await app.press(t('common.stepper.increase', { subject: 'FS-RACK96' }));
-      await capture('quantity-limit');
-      await app.press(/999.*(most|máximo)/, 'alert');
+      await capture(
+        'quantity-limit',
+        t('order.limits.quantity', { limit: 999 }),
+      );
+
       await app.press(t('order.pad.send'));
-      await capture('checks');
+      await capture('checks', t('order.checks.quantityTitle'));
     },
   },
   {
@@ -168,26 +171,31 @@ export const orderScenes: Scene[] = [
         });
       });
       await app.openTab('OrderPadTab');
-      await app.waitForText(t('order.again.title'));
-      await capture('suggestions');
+      await capture('suggestions', t('order.again.title'));
       await app.press(t('order.lists.title'));
-      await capture('lists');
+      await capture('lists', 'Weekly restock');
       await app.press(/^Weekly restock/);
-      await capture('list');
+      await capture('list', t('order.lists.addToPad'));
       await app.press(t('order.lists.delete'));
-      await capture('delete-list');
+      await capture('delete-list', t('order.lists.deleteMessage'));
       await app.press(t('common.cancel'));
       await app.press(t('common.back'));
       await app.press(t('common.back'));
       await app.press(t('order.history.title'));
-      await capture('history');
+      await capture('history', 'PO-1181');
       await app.press(/PO-1181/);
-      await capture('order');
+      await capture('order', t('order.detail.copy'));
       await app.press(t('order.lists.save'));
-      await capture('name-list');
+      await capture('name-list', t('order.lists.saveMessage'));
       await app.press(t('common.cancel'));
       await app.press(t('order.detail.copy'));
-      await capture('copied');
+      await capture(
+        'copied',
+        t('order.pad.copied', { count: usualLines.length }),
+      );
+      await app.openTab('SettingsTab');
+      await app.press(t('settings.history.clear'));
+      await capture('clear-history', t('settings.history.confirmTitle'));
     },
   },
   {
@@ -201,13 +209,12 @@ export const orderScenes: Scene[] = [
       await app.openTab('CatalogTab');
       await app.fill(t('catalog.searchLabel'), 'AZ-GAUGE');
       await app.press(t('order.addPart', { part: 'AZ-GAUGE' }));
-      await capture('refused');
+      await capture('refused', t('order.limits.lineCountMessage'));
       await app.openTab('OrderPadTab');
-      await capture('pad');
+      await capture('pad', t('order.pad.clear'));
       await app.press(t('order.pad.send'));
-      await app.waitForText(t('order.lists.save'));
-      await app.page.waitForTimeout(SCROLL_DURATION_MS);
-      await capture('no-recipient');
+
+      await capture('no-recipient', t('order.recipient.missing'));
     },
   },
   {
@@ -227,7 +234,7 @@ export const orderScenes: Scene[] = [
       await app.openTab('OrderPadTab');
       await app.fill(t('order.header.shopName'), 'Northside Tire & Auto');
       await app.press(t('common.stepper.increase', { subject: 'AZ-MC050' }));
-      await capture('pad');
+      await capture('pad', t('common.saveFailed.message'));
     },
   },
 ];
