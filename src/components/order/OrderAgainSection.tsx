@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { rankOrderedProducts } from '../../domain/orderStatistics';
 import {
   findItemProduct,
   isDiscontinued,
   refreshItem,
 } from '../../domain/orderLine';
+import { rankOrderedProducts } from '../../domain/orderStatistics';
 import { useRecentOrders } from '../../hooks/useOrderHistory';
 import { usePad, usePadActions } from '../../hooks/useOrderPad';
 import { useProductLookup } from '../../hooks/useProductLookup';
