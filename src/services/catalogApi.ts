@@ -26,9 +26,10 @@ export function joinImageUrl(baseUrl: string, url: string): string {
 /** A download fails after RESPONSE_TIMEOUT_MS without data, however long it runs. */
 export function createCatalogApi(baseUrl: string): CatalogApi {
   const httpClient = createHttpClient(baseUrl);
-  const eventsUrl = httpClient
-    .getUri({ url: '/catalog/events' })
-    .replace(/^http/i, 'ws');
+  // URL drops a default port. Phones would send it in only one of Host and
+  // Origin, and the server refuses a WebSocket whose two headers differ.
+  const { href } = new URL(httpClient.getUri({ url: '/catalog/events' }));
+  const eventsUrl = href.replace(/^http/, 'ws');
 
   return {
     async getVersion() {

@@ -101,3 +101,9 @@ test('unsubscribing while connecting closes the socket when it opens', () => {
   getLastSocket().acceptConnection();
   expect(getLastSocket().isClosedByClient).toBe(true);
 });
+
+test('the socket URL omits a default port', () => {
+  createCatalogApi('https://example.com:443').subscribeToVersions(jest.fn());
+
+  expect(getLastSocket().url).toBe('wss://example.com/catalog/events');
+});
