@@ -31,8 +31,9 @@ const backgroundsByTextColor: [ColorName, ColorName[]][] = [
   ['primaryText', [...surfaces, 'primaryBadge']],
   ['success', ['background', 'overlay', 'successSubtle']],
   ['warning', ['background', 'overlay', 'warningSubtle']],
-  ['onPrimary', ['primary', 'primaryPressed', 'ink', 'inkRaised']],
-  ['onInkMuted', ['ink', 'inkRaised']],
+  ['onPrimary', ['primary', 'primaryPressed', 'ink', 'inkRaised', 'pill']],
+  ['onInkMuted', ['ink', 'inkRaised', 'pill']],
+  ['background', ['text']],
 ];
 
 const textPairs = backgroundsByTextColor.flatMap(([text, backgrounds]) =>

@@ -2,7 +2,7 @@ const brandColors = {
   primary: '#d92d31',
   primaryPressed: '#bb282b',
   onPrimary: '#ffffff',
-  /** Near-black in both themes: the VIN card, the pad pill and the scanner. */
+  /** Near-black in both themes: the VIN card and the scanner. */
   ink: '#161a1d',
   inkRaised: '#2d343a',
   onInkMuted: '#c9ced6',
@@ -25,6 +25,8 @@ export const lightColors = {
   surface: '#f5f5f5',
   /** Sheets, dialogs and toasts. */
   overlay: '#ffffff',
+  /** The pad pill, which must stand out from the cards under it. */
+  pill: brandColors.ink,
   border: '#e5e7eb',
   /** The outline of a chip. */
   borderMedium: '#cdd2db',
@@ -55,6 +57,7 @@ export const darkColors: Colors = {
   background: '#111417',
   surface: '#1d2226',
   overlay: '#1d2226',
+  pill: '#3b434d',
   border: '#313840',
   borderMedium: '#48515c',
   borderStrong: '#6f7885',

@@ -100,6 +100,11 @@ export class AppPage {
     return this.getText(text).waitFor();
   }
 
+  /** A closing sheet or dialog still takes taps, and then restores the focus. */
+  waitUntilOverlayCloses() {
+    return this.page.locator('[aria-modal]').waitFor({ state: 'detached' });
+  }
+
   close() {
     return this.page.context().close();
   }

@@ -5,7 +5,12 @@ import { View } from 'react-native';
 import { listCoveredRims } from '../../domain/fitment';
 import { formatVehicleName, type Vehicle } from '../../domain/vehicle';
 import { useFitment } from '../../hooks/useFitment';
-import { createThemedStyles, radius, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  radius,
+  spacing,
+  useIsSingleColumn,
+} from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 import { formatRimStyles } from './formatRimStyles';
 import { useVehicleDetails, VehicleCard } from './VehicleCard';
@@ -21,6 +26,7 @@ export function RecentVehicleRow({
 }: RecentVehicleRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   const navigation = useNavigation();
   const details = useVehicleDetails(vehicle, lookupTime);
   const { data: fitment } = useFitment(vehicle);
@@ -52,7 +58,7 @@ export function RecentVehicleRow({
                 </Text>
               </View>
             )}
-            <Icon name="chevron-right" color="textMuted" />
+            {!isSingleColumn && <Icon name="chevron-right" color="textMuted" />}
           </>
         }
       />

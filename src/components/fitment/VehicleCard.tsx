@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     borderRadius: radius.tile,
   },
-  wrappedCard: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  wrappedCard: { flexWrap: 'wrap' },
   fullWidthText: { width: '100%' },
   text: { flex: 1, gap: spacing.xxs },
 });

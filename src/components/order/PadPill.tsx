@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.onPrimaryFaint,
     borderRadius: radius.pill,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.pill,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   circle: {

@@ -70,6 +70,8 @@ const useStyles = createThemedStyles(colors => ({
     width: '100%',
     maxWidth: 400,
     marginBottom: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.sheet,
     backgroundColor: colors.overlay,
   },

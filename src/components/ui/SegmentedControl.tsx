@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     justifyContent: 'center',
     maxWidth: '100%',
-    minWidth: sizes.touchTarget,
+    minWidth: sizes.field,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control,

@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderMedium,
     borderRadius: radius.card,
     backgroundColor: colors.overlay,
     boxShadow: `0 6px 20px ${colors.shadow}`,

@@ -29,6 +29,7 @@ export const catalogScenes: Scene[] = [
       await app.press('MC');
       await capture('filter-sheet', t('catalog.filters.show', { count: 12 }));
       await app.press(t('catalog.filters.show', { count: 12 }));
+      await app.waitUntilOverlayCloses();
       await app.press(t('order.addPart', { part: 'AZ-MC050' }));
       await capture('filtered', t('order.viewPad'));
       await app.press(t('catalog.rail.tool'));

@@ -94,6 +94,7 @@ export const orderScenes: Scene[] = [
       await app.press(t('order.pad.clear'));
       await capture('clear', t('order.pad.clearTitle'));
       await app.press(t('common.cancel'));
+      await app.waitUntilOverlayCloses();
       await app.fill(t('order.header.poReference'), sampleHeader.poReference);
       await app
         .getText(t('order.header.title'))
