@@ -90,7 +90,8 @@ func newApplication(options Options, queue *jobs.Queue) (*application, error) {
 	metrics := newMetrics(options.Database, versions, api)
 
 	router := chi.NewRouter()
-	router.Use(observeRequests(logger, metrics), selectClientIPResolver(options.TrustedProxies), middleware.GetHead)
+	resolveClientIP := middleware.Maybe(selectClientIPResolver(options.TrustedProxies), needsClientIP)
+	router.Use(observeRequests(logger, metrics), resolveClientIP, middleware.GetHead)
 	router.Use(options.Middlewares...)
 	router.Mount(console.BasePath, editorConsole.Handler())
 	router.Get("/", http.RedirectHandler(console.BasePath, http.StatusFound).ServeHTTP)
@@ -106,6 +107,11 @@ func newApplication(options Options, queue *jobs.Queue) (*application, error) {
 		imports:   imports,
 		runWorker: func(ctx context.Context) error { return queue.RunWorker(ctx, accounts, imageService) },
 	}, nil
+}
+
+// needsClientIP exempts the catalog routes, which have most of the traffic and no per-client limit.
+func needsClientIP(r *http.Request) bool {
+	return r.URL.Path != "/catalog" && r.URL.Path != "/catalog/version"
 }
 
 // selectClientIPResolver returns a middleware that believes X-Forwarded-For only from trustedProxies.

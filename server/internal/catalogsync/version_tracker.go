@@ -19,6 +19,8 @@ const (
 	pollInterval  = 250 * time.Millisecond
 	maxVersionLag = time.Second
 	queryTimeout  = 5 * time.Second
+	// minQueryInterval makes a burst of downloads share queries instead of sending almost one each.
+	minQueryInterval = 4 * time.Millisecond
 )
 
 // VersionState is an immutable catalog version with its encoded forms.
@@ -46,6 +48,8 @@ type VersionTracker struct {
 	mutex      sync.Mutex
 	nextRead   *versionRead
 	isQuerying bool
+	// nextQueryAt belongs to the goroutine that runs while isQuerying is true.
+	nextQueryAt time.Time
 }
 
 // NewVersionTracker returns a tracker that reads the version with queryVersion.
@@ -102,20 +106,32 @@ func (t *VersionTracker) joinNextRead() *versionRead {
 	}
 	if !t.isQuerying {
 		t.isQuerying = true
-		go func() {
-			for read := t.takeNextRead(); read != nil; read = t.takeNextRead() {
-				t.executeRead(read)
-			}
-		}()
+		go t.executePendingReads()
 	}
 	return t.nextRead
+}
+
+func (t *VersionTracker) executePendingReads() {
+	for hasPendingRead := true; hasPendingRead; hasPendingRead = t.continueQuerying() {
+		time.Sleep(time.Until(t.nextQueryAt))
+		t.nextQueryAt = time.Now().Add(minQueryInterval)
+		t.executeRead(t.takeNextRead())
+	}
+}
+
+// continueQuerying reports whether a read is pending. If none is, the next caller starts a new goroutine.
+func (t *VersionTracker) continueQuerying() bool {
+	t.mutex.Lock()
+	defer t.mutex.Unlock()
+	t.isQuerying = t.nextRead != nil
+	return t.isQuerying
 }
 
 func (t *VersionTracker) takeNextRead() *versionRead {
 	t.mutex.Lock()
 	defer t.mutex.Unlock()
 	read := t.nextRead
-	t.nextRead, t.isQuerying = nil, read != nil
+	t.nextRead = nil
 	return read
 }
 

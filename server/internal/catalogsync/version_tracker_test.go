@@ -114,3 +114,21 @@ func TestPollingAnnouncesAnyDifferentVersionWithinOneSecond(t *testing.T) {
 		}
 	})
 }
+
+func TestCallersShareQueriesWhenTheDatabaseAnswersAtOnce(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		database := &fakeDatabase{}
+		tracker := NewVersionTracker(func(context.Context) (catalog.Version, error) {
+			database.queryCount.Add(1)
+			return catalog.Version{Number: 5}, nil
+		})
+		var callers sync.WaitGroup
+		for range 10 {
+			callers.Go(func() { assertVersionNumber(t, tracker.GetCurrent, 5) })
+			time.Sleep(minQueryInterval / 20)
+		}
+		callers.Wait()
+
+		assertQueryCount(t, database, 2)
+	})
+}
