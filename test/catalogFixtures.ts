@@ -1,7 +1,7 @@
+import type { SqlDriver, SqlValue } from '../src/database/sqlDriver';
 import { sampleSnapshot } from './fakes/fakeCatalogApi';
 import { interceptSqlDriver } from './fakes/interceptSqlDriver';
 import { createNodeSqlDriver } from './fakes/nodeSqlDriver';
-import type { SqlDriver, SqlValue } from '../src/database/sqlDriver';
 
 export function getSampleProduct(partNumber: string) {
   const product = sampleSnapshot.products.find(

@@ -1,5 +1,3 @@
-import { sampleSnapshot } from './fakes/fakeCatalogApi';
-import { createNodeSqlDriver } from './fakes/nodeSqlDriver';
 import { applyCatalogChanges } from '../src/database/catalog/applyCatalogChanges';
 import { openCatalogDatabase } from '../src/database/catalog/openCatalogDatabase';
 import type { Database } from '../src/database/Database';
@@ -7,6 +5,8 @@ import {
   type CatalogResponse,
   parseCatalogChanges,
 } from '../src/services/catalogResponse';
+import { sampleSnapshot } from './fakes/fakeCatalogApi';
+import { createNodeSqlDriver } from './fakes/nodeSqlDriver';
 
 export const SYNCED_AT = '2026-01-05T08:00:00.000Z';
 

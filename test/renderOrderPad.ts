@@ -1,17 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { fakeMailModules } from './fakes/fakeMailModules';
-import { interceptSqlDriver } from './fakes/interceptSqlDriver';
-import { createNodeSqlDriver } from './fakes/nodeSqlDriver';
-import { buildLine, sampleHeader, seedHistory, seedPad } from './orderFixtures';
-import { pressButton, renderApp } from './renderApp';
 import { openUserDatabase } from '../src/database/user/openUserDatabase';
 import { listSentOrders } from '../src/database/user/orderRepository';
 import { getPad } from '../src/database/user/padRepository';
 import { saveList } from '../src/database/user/savedListRepository';
 import type { Order, SavedList } from '../src/domain/order';
 import type { OrderLine } from '../src/domain/orderLine';
+import { fakeMailModules } from './fakes/fakeMailModules';
+import { interceptSqlDriver } from './fakes/interceptSqlDriver';
+import { createNodeSqlDriver } from './fakes/nodeSqlDriver';
+import { buildLine, sampleHeader, seedHistory, seedPad } from './orderFixtures';
+import { pressButton, renderApp } from './renderApp';
 
 export const threeLines = [
   buildLine('AZ-MC050', { quantity: 4 }),

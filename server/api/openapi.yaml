@@ -134,12 +134,21 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 components:
   parameters:
-    Year:
-      { name: year, in: query, required: true, schema: { type: integer } }
+    Year: { name: year, in: query, required: true, schema: { type: integer } }
     Make:
-      { name: make, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 100 } }
+      {
+        name: make,
+        in: query,
+        required: true,
+        schema: { type: string, minLength: 1, maxLength: 100 },
+      }
     Model:
-      { name: model, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 100 } }
+      {
+        name: model,
+        in: query,
+        required: true,
+        schema: { type: string, minLength: 1, maxLength: 100 },
+      }
   responses:
     NotModified:
       description: The ETag in If-None-Match is current.
@@ -158,7 +167,16 @@ components:
         code:
           type: string
           enum:
-            [invalid_input, vin_not_recognised, not_found, quota_exceeded, internal, provider_failure, unavailable, provider_timeout]
+            [
+              invalid_input,
+              vin_not_recognised,
+              not_found,
+              quota_exceeded,
+              internal,
+              provider_failure,
+              unavailable,
+              provider_timeout,
+            ]
         message: { type: string }
     CatalogVersion:
       type: object
@@ -168,7 +186,19 @@ components:
         revisionId: { type: string }
     CatalogChanges:
       type: object
-      required: [version, revisionId, isSnapshot, manufacturer, clipStyles, products, fitmentRules, articles, contacts, deleted]
+      required:
+        [
+          version,
+          revisionId,
+          isSnapshot,
+          manufacturer,
+          clipStyles,
+          products,
+          fitmentRules,
+          articles,
+          contacts,
+          deleted,
+        ]
       properties:
         version: { type: integer, format: int64 }
         revisionId: { type: string }
@@ -176,16 +206,22 @@ components:
           type: boolean
           description: When true, the client replaces its catalog with these records.
         manufacturer: { $ref: '#/components/schemas/Manufacturer' }
-        clipStyles: { type: array, items: { $ref: '#/components/schemas/ClipStyle' } }
-        products: { type: array, items: { $ref: '#/components/schemas/Product' } }
-        fitmentRules: { type: array, items: { $ref: '#/components/schemas/FitmentRule' } }
-        articles: { type: array, items: { $ref: '#/components/schemas/Article' } }
-        contacts: { type: array, items: { $ref: '#/components/schemas/Contact' } }
+        clipStyles:
+          { type: array, items: { $ref: '#/components/schemas/ClipStyle' } }
+        products:
+          { type: array, items: { $ref: '#/components/schemas/Product' } }
+        fitmentRules:
+          { type: array, items: { $ref: '#/components/schemas/FitmentRule' } }
+        articles:
+          { type: array, items: { $ref: '#/components/schemas/Article' } }
+        contacts:
+          { type: array, items: { $ref: '#/components/schemas/Contact' } }
         deleted: { $ref: '#/components/schemas/Deletions' }
     Deletions:
       type: object
       description: Records that no longer exist. No record is both changed and deleted in one response.
-      required: [clipStyleCodes, productIds, fitmentRuleIds, articleIds, contactIds]
+      required:
+        [clipStyleCodes, productIds, fitmentRuleIds, articleIds, contactIds]
       properties:
         clipStyleCodes: { type: array, items: { type: string } }
         productIds: { type: array, items: { type: string } }
@@ -217,7 +253,21 @@ components:
     Product:
       type: object
       required:
-        [id, partNumber, barcodes, line, category, name, description, material, boxQty, rimTypes, articleIds, active, updatedAt]
+        [
+          id,
+          partNumber,
+          barcodes,
+          line,
+          category,
+          name,
+          description,
+          material,
+          boxQty,
+          rimTypes,
+          articleIds,
+          active,
+          updatedAt,
+        ]
       properties:
         id: { type: string }
         partNumber: { type: string }
@@ -239,7 +289,8 @@ components:
           enum: [g, oz]
           description: The unit stamped on the weight.
         boxQty: { type: integer }
-        rimTypes: { type: array, items: { $ref: '#/components/schemas/RimType' } }
+        rimTypes:
+          { type: array, items: { $ref: '#/components/schemas/RimType' } }
         clipStyleCode: { type: string }
         series:
           type: string
@@ -250,7 +301,19 @@ components:
         updatedAt: { type: string, format: date-time }
     FitmentRule:
       type: object
-      required: [id, make, model, yearFrom, yearTo, rimType, clipStyleCode, tapeRecommended, productIds, note]
+      required:
+        [
+          id,
+          make,
+          model,
+          yearFrom,
+          yearTo,
+          rimType,
+          clipStyleCode,
+          tapeRecommended,
+          productIds,
+          note,
+        ]
       properties:
         id: { type: string }
         make: { type: string }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { computeGtinCheckDigit, normalizeBarcode } from './barcode';
 import barcodeCases from '../../server/api/barcode_cases.json';
+import { computeGtinCheckDigit, normalizeBarcode } from './barcode';
 
 const seeded = { seed: 20260105, numRuns: 500 };
 const upcA = fc

@@ -1,6 +1,6 @@
+import { buildLine, buildOrder } from '../../test/orderFixtures';
 import type { Product } from './catalog';
 import { checkOrder } from './orderChecks';
-import { buildLine, buildOrder } from '../../test/orderFixtures';
 
 const context = {
   products: new Map<string, Product | null>(),

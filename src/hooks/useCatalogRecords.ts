@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { catalogQueryKey } from './useCatalogStatus';
 import { useDependencies } from '../context/DependenciesContext';
 import {
   listArticleTitles,
   listClipStyles,
   listContacts,
 } from '../database/catalog/referenceRepository';
+import { catalogQueryKey } from './useCatalogStatus';
 
 export function useClipStyles() {
   const { catalogDatabase } = useDependencies();

@@ -1,14 +1,14 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { storeQueryData } from './storeQueryData';
-import { type AutosavedText, useAutosavedText } from './useAutosavedText';
-import { useSettings } from './useSettings';
 import { useDependencies } from '../context/DependenciesContext';
 import {
   listHeaderEntries,
   saveHeaderField,
 } from '../database/user/padHeaderRepository';
 import { type HeaderField, resolveHeader } from '../domain/order';
+import { storeQueryData } from './storeQueryData';
+import { type AutosavedText, useAutosavedText } from './useAutosavedText';
+import { useSettings } from './useSettings';
 
 export const headerQueryKey = ['padHeader'];
 

@@ -1,9 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { storeQueryData } from './storeQueryData';
-import { headerQueryKey } from './useOrderHeader';
-import { historyQueryKey } from './useOrderHistory';
-import { padQueryKey } from './useOrderPad';
 import { useDependencies } from '../context/DependenciesContext';
 import {
   confirmPendingOrder,
@@ -12,6 +8,10 @@ import {
   savePendingOrder,
 } from '../database/user/orderRepository';
 import type { Order } from '../domain/order';
+import { storeQueryData } from './storeQueryData';
+import { headerQueryKey } from './useOrderHeader';
+import { historyQueryKey } from './useOrderHistory';
+import { padQueryKey } from './useOrderPad';
 
 /** The stored order that has left the app and whose outcome is not yet known. */
 export function usePendingOrderActions() {

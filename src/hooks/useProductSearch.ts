@@ -1,6 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
-import { catalogQueryKey } from './useCatalogStatus';
 import { useDependencies } from '../context/DependenciesContext';
 import {
   type ProductPage,
@@ -8,6 +7,7 @@ import {
   searchProducts,
 } from '../database/catalog/productSearchRepository';
 import type { ProductSearch } from '../domain/searchQuery';
+import { catalogQueryKey } from './useCatalogStatus';
 
 export interface SearchPage extends ProductPage {
   /** The search that the page answers, which can be the previous one. */

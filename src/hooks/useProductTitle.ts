@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWeightFormatter } from './useWeightFormatter';
 import type { Product } from '../domain/catalog';
+import { useWeightFormatter } from './useWeightFormatter';
 
 /** A weight is titled by its size, with its series below; any other product by its name. */
 export function useProductTitle(product: Product) {

@@ -1,12 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { catalogQueryKey } from './useCatalogStatus';
 import { useDependencies } from '../context/DependenciesContext';
 import {
   listProductsByClipStyle,
   listProductsByIds,
   listProductsBySeries,
 } from '../database/catalog/productRepository';
+import { catalogQueryKey } from './useCatalogStatus';
 
 /** `data` is null for an absent or unknown `id`, and can be an inactive product. */
 export function useProduct(id: string | null | undefined) {

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSettings } from './useSettings';
 import type { Product } from '../domain/catalog';
 import {
   formatConversion,
@@ -9,6 +8,7 @@ import {
   formatStampedWeight,
   formatWeight,
 } from '../domain/weight';
+import { useSettings } from './useSettings';
 
 /** The formatters of domain/weight, bound to the user's unit and locale. */
 export function useWeightFormatter() {

@@ -1,5 +1,5 @@
-import { parseCatalogVersion } from './catalogResponse';
 import type { CatalogVersion } from '../domain/catalog';
+import { parseCatalogVersion } from './catalogResponse';
 
 const INITIAL_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 60_000;

@@ -1,6 +1,6 @@
-import { parseCatalogChanges } from './catalogResponse';
 import { getSampleProduct } from '../../test/catalogFixtures';
 import { sampleSnapshot } from '../../test/fakes/fakeCatalogApi';
+import { parseCatalogChanges } from './catalogResponse';
 
 const product = getSampleProduct('AZ-MC125');
 

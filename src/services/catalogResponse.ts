@@ -5,13 +5,13 @@
  */
 import * as v from 'valibot';
 
-import type { components } from './api.generated';
 import type {
   CatalogChanges,
   CatalogVersion,
   FitmentRule,
   RimType,
 } from '../domain/catalog';
+import type { components } from './api.generated';
 
 const integer = v.pipe(v.number(), v.integer());
 const strings = v.array(v.string());

@@ -9,8 +9,6 @@ import Sqlite from 'better-sqlite3';
 import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 
-import type { KillPoint } from './scenarioProcess';
-import { type ScenarioName, scenarios, SENT_ORDER_IDS } from './scenarios';
 import { CATALOG_FILE_NAME } from '../../src/database/catalog/openCatalogDatabase';
 import {
   openUserDatabase,
@@ -21,6 +19,8 @@ import { getPad } from '../../src/database/user/padRepository';
 import { getTotals } from '../../src/domain/orderLine';
 import { interceptSqlDriver } from '../fakes/interceptSqlDriver';
 import { createNodeSqlDriver } from '../fakes/nodeSqlDriver';
+import type { KillPoint } from './scenarioProcess';
+import { type ScenarioName, scenarios, SENT_ORDER_IDS } from './scenarios';
 
 const SEED = 20260302;
 const KILL_COUNT_PER_SCENARIO = 50;

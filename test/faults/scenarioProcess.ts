@@ -5,9 +5,9 @@
  */
 import { writeSync } from 'node:fs';
 
-import { type ScenarioName, scenarios } from './scenarios';
 import { interceptSqlDriver } from '../fakes/interceptSqlDriver';
 import { createNodeSqlDriver } from '../fakes/nodeSqlDriver';
+import { type ScenarioName, scenarios } from './scenarios';
 
 export interface KillPoint {
   scenarioName: ScenarioName;

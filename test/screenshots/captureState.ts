@@ -37,7 +37,10 @@ async function waitUntilSettled(quietPeriodMs: number) {
     attributes: true,
   });
   addEventListener('scroll', recordChange, { capture: true });
-  while (hasChanged || Array.from(document.images).some(image => !image.complete)) {
+  while (
+    hasChanged ||
+    Array.from(document.images).some(image => !image.complete)
+  ) {
     hasChanged = false;
     await new Promise(resolve => setTimeout(resolve, quietPeriodMs));
     await new Promise(requestAnimationFrame);

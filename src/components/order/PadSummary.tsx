@@ -29,7 +29,12 @@ export function PadSummary() {
 
   return (
     <View style={styles.summary}>
-      <Text aria-live="polite" variant="section" isTabular>
+      <Text
+        aria-live="polite"
+        variant="section"
+        isTabular
+        style={styles.totals}
+      >
         {formatCounts(totals)}
       </Text>
       <Button
@@ -57,4 +62,5 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
+  totals: { paddingVertical: spacing.sm },
 }));

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { FreeTextButton } from './FreeTextButton';
-import { SaveAsListButton } from './SaveAsListButton';
 import { usePadActions } from '../../hooks/useOrderPad';
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { FreeTextButton } from './FreeTextButton';
+import { SaveAsListButton } from './SaveAsListButton';
 
 /** The bottom of the pad's card. */
 export function PadTools() {

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOrderConfirmation } from './useOrderConfirmation';
 import { useShowToast } from '../../context/ToastContext';
 import { usePendingOrderActions } from '../../hooks/usePendingOrder';
+import { useOrderConfirmation } from './useOrderConfirmation';
 
 /** Asks at launch about an order whose composer was open when the app ended. */
 export function PendingOrderPrompt() {

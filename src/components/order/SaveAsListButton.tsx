@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
-import { useListNameDialog } from './useListNameDialog';
 import { useShowToast } from '../../context/ToastContext';
 import type { OrderItem } from '../../domain/orderLine';
 import { useSaveList } from '../../hooks/useSavedLists';
 import { Button } from '../ui';
 import type { ButtonProps } from '../ui/Button';
+import { useListNameDialog } from './useListNameDialog';
 
 interface SaveAsListButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
   /** Called after the list is named, so the caller need not subscribe to the pad. */

@@ -6,7 +6,6 @@ export { ButtonRow } from './ButtonRow';
 export { Card, ListCard } from './Card';
 export { Chip } from './Chip';
 export { ChipScroller } from './ChipScroller';
-export { Dialog } from './Dialog';
 export { DialogProvider, useDialog } from './DialogProvider';
 export { Divider } from './Divider';
 export { FieldMessage } from './FieldMessage';

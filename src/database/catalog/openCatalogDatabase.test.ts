@@ -1,14 +1,14 @@
 import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createNodeSqlDriver } from '../../../test/fakes/nodeSqlDriver';
+import { openSyncedCatalog } from '../../../test/openSyncedCatalog';
 import { getCatalogStatus } from './catalogStatusRepository';
 import {
   CATALOG_FILE_NAME,
   discardCatalogIfDamaged,
   openCatalogDatabase,
 } from './openCatalogDatabase';
-import { createNodeSqlDriver } from '../../../test/fakes/nodeSqlDriver';
-import { openSyncedCatalog } from '../../../test/openSyncedCatalog';
 
 async function createCatalogFile() {
   const directory = mkdtempSync(

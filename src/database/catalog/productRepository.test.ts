@@ -1,6 +1,6 @@
-import { findProductByCode } from './productRepository';
 import { getSampleProduct } from '../../../test/catalogFixtures';
 import { openSyncedCatalog } from '../../../test/openSyncedCatalog';
+import { findProductByCode } from './productRepository';
 
 async function findPartNumber(storedPartNumbers: string[], payload: string) {
   const products = storedPartNumbers.map(partNumber => ({

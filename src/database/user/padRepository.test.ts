@@ -1,8 +1,8 @@
-import { openUserDatabase } from './openUserDatabase';
-import { editPad, getPad } from './padRepository';
 import { createNodeSqlDriver } from '../../../test/fakes/nodeSqlDriver';
 import { buildLine, buildLines, seedPad } from '../../../test/orderFixtures';
 import { adjustLineQuantity, appendLines } from '../../domain/orderPad';
+import { openUserDatabase } from './openUserDatabase';
+import { editPad, getPad } from './padRepository';
 
 it('returns the same lines after the file is reopened', async () => {
   const driver = createNodeSqlDriver();
