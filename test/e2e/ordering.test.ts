@@ -3,6 +3,7 @@ import { after, before, test, type TestContext } from 'node:test';
 
 import type { Browser } from 'playwright-core';
 
+import sampleCatalog from '../../dev/catalog.json';
 import { AppPage } from '../browser/AppPage';
 import { launchChromium } from '../browser/chromium';
 import { startDevServer, type DevServer } from '../browser/devServer';
@@ -114,4 +115,43 @@ test('with no connection the saved guide finds the clip style', async context =>
   await pickHondaAccord(app);
 
   await app.getControl('Alloy rim · FN', 'radio').waitFor();
+});
+
+test('a 40-line order can be sent again from history after a restart', async context => {
+  const partNumbers = sampleCatalog.products
+    .filter(({ active }) => active)
+    .slice(0, 40)
+    .map(({ partNumber }) => partNumber);
+  const app = await openApp(context);
+  await app.openTab('CatalogTab');
+  for (const partNumber of partNumbers) {
+    await app.fill('Part number, name or size', partNumber);
+    await app.press(`Add ${partNumber}`);
+  }
+  await app.openTab('OrderPadTab');
+  await app.press('Send by email');
+  await app.fill('Send to', 'orders@example.com');
+  for (const name of ['Send by email', 'Open in mail app', 'Send', 'Done']) {
+    await app.press(name);
+  }
+  await app.page.reload();
+
+  await app.openTab('OrderPadTab');
+  for (const name of [
+    'Order history',
+    /40 lines/,
+    'Copy to pad',
+    'Send by email',
+    'Open in mail app',
+  ]) {
+    await app.press(name);
+  }
+
+  const csv = await app.page.getByTestId('mail-csv-content').textContent();
+  const actual = csv
+    ?.trim()
+    .split('\r\n')
+    .slice(1)
+    .map(row => row.split(',')[0]);
+  assert.deepEqual(actual, partNumbers);
 });

@@ -57,6 +57,20 @@ export const scannerScenes: Scene[] = [
     },
   },
   {
+    name: 'scanner-permission',
+    permissions: [],
+    prepare() {
+      // The system's prompt stays open.
+      navigator.permissions.query = async () =>
+        ({ state: 'prompt' }) as PermissionStatus;
+      navigator.mediaDevices.getUserMedia = () => new Promise(() => undefined);
+    },
+    async run(app, capture) {
+      await openProductScanner(app);
+      await capture('not-asked', app.t('scanner.camera.notAsked.title'));
+    },
+  },
+  {
     name: 'scanner-denied',
     permissions: [],
     async run(app, capture) {
