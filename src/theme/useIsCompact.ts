@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-const minimumRegularWidth = 350;
-const minimumTwoColumnWidth = 280;
+const MINIMUM_REGULAR_WIDTH = 350;
+const MINIMUM_TWO_COLUMN_WIDTH = 280;
 
 /** The window's width in points of unscaled text. */
 function useTextWidth(): number {
@@ -11,10 +11,10 @@ function useTextWidth(): number {
 
 /** True when a narrow phone or large text leaves no room for decoration. */
 export function useIsCompact(): boolean {
-  return useTextWidth() < minimumRegularWidth;
+  return useTextWidth() < MINIMUM_REGULAR_WIDTH;
 }
 
 /** True when large text leaves no room for a control beside text. */
 export function useIsSingleColumn(): boolean {
-  return useTextWidth() < minimumTwoColumnWidth;
+  return useTextWidth() < MINIMUM_TWO_COLUMN_WIDTH;
 }

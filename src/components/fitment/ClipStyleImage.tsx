@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../context/DependenciesContext';
 import { ClipProfileDrawing } from '../illustrations/ClipProfileDrawing';
 
-const imageSize = 72;
+const IMAGE_SIZE = 72;
 
 /** The manufacturer's picture of a style, and a drawing until it has loaded. */
 export function ClipStyleImage({ imageUrl }: { imageUrl?: string }) {
@@ -14,7 +14,7 @@ export function ClipStyleImage({ imageUrl }: { imageUrl?: string }) {
   return (
     <View aria-hidden style={styles.frame}>
       {(!imageUrl || loadedUrl !== imageUrl) && (
-        <ClipProfileDrawing size={imageSize} />
+        <ClipProfileDrawing size={IMAGE_SIZE} />
       )}
       {imageUrl ? (
         <Image
@@ -29,5 +29,5 @@ export function ClipStyleImage({ imageUrl }: { imageUrl?: string }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: imageSize, height: imageSize },
+  frame: { width: IMAGE_SIZE, height: IMAGE_SIZE },
 });

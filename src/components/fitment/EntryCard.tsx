@@ -13,8 +13,8 @@ import {
 } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
-const cardHeight = 132;
-const artworkSize = 184;
+const CARD_HEIGHT = 132;
+const ARTWORK_SIZE = 184;
 const arrowSize = sizes.icon + spacing.md;
 
 interface EntryCardProps {
@@ -39,7 +39,7 @@ export function EntryCard({
     <Touchable label={title} accessibilityHint={subtitle} onPress={onPress}>
       <LinearGradient colors={gradients[gradient]} style={styles.card}>
         <View style={styles.artwork}>
-          <Artwork size={artworkSize} color={colors.onPrimaryFaint} />
+          <Artwork size={ARTWORK_SIZE} color={colors.onPrimaryFaint} />
         </View>
         <View style={styles.arrow}>
           <Icon name="arrow-top-right" color="primary" />
@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(colors => ({
   card: {
     justifyContent: 'flex-end',
     gap: spacing.xs,
-    minHeight: cardHeight,
+    minHeight: CARD_HEIGHT,
     padding: spacing.lg,
     borderRadius: radius.card,
     overflow: 'hidden',

@@ -8,7 +8,7 @@ interface AdhesiveStripShapeProps {
   stamp: string;
 }
 
-const stripWidth = 126;
+const STRIP_WIDTH = 126;
 
 /** A strip of adhesive segments: fewer and wider ones for a heavier size. */
 export function AdhesiveStripShape({
@@ -17,7 +17,7 @@ export function AdhesiveStripShape({
   stamp,
 }: AdhesiveStripShapeProps) {
   const segmentCount = segmentGrams < 6 ? 6 : segmentGrams < 12 ? 5 : 4;
-  const pitch = stripWidth / segmentCount;
+  const pitch = STRIP_WIDTH / segmentCount;
   return (
     <G>
       <Ellipse
@@ -31,7 +31,7 @@ export function AdhesiveStripShape({
         <Rect
           x={11}
           y={35}
-          width={stripWidth + 12}
+          width={STRIP_WIDTH + 12}
           height={38}
           rx={4}
           fill={artworkColors.tape}

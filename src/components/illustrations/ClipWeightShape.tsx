@@ -8,7 +8,7 @@ interface ClipWeightShapeProps {
   stamp: string;
 }
 
-const heaviestDrawnGrams = 60;
+const HEAVIEST_DRAWN_GRAMS = 60;
 
 /** A clip-on weight, longer for a heavier size. */
 export function ClipWeightShape({
@@ -16,7 +16,7 @@ export function ClipWeightShape({
   weightGrams = 28,
   stamp,
 }: ClipWeightShapeProps) {
-  const sizeRatio = Math.sqrt(Math.min(weightGrams / heaviestDrawnGrams, 1));
+  const sizeRatio = Math.sqrt(Math.min(weightGrams / HEAVIEST_DRAWN_GRAMS, 1));
   const halfWidth = 26 + 48 * sizeRatio;
   const [left, right] = [80 - halfWidth, 80 + halfWidth];
   const endY = 44 + halfWidth * 0.15;

@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, maxFontScale, spacing } from '../../theme';
 import { Text } from '../ui';
 
-const frameHeightRatio = 0.21;
-const cornerLength = 32;
-const cornerWidth = 4;
+const FRAME_HEIGHT_RATIO = 0.21;
+const CORNER_LENGTH = 32;
+const CORNER_WIDTH = 4;
 
 interface ViewfinderProps {
   header: ReactNode;
@@ -23,7 +23,9 @@ export function Viewfinder({ header, hint }: ViewfinderProps) {
   return (
     <View style={styles.viewfinder}>
       <View style={styles.dimmed}>{header}</View>
-      <View style={[styles.frameRow, { flexBasis: height * frameHeightRatio }]}>
+      <View
+        style={[styles.frameRow, { flexBasis: height * FRAME_HEIGHT_RATIO }]}
+      >
         <View style={styles.dimmed} />
         <View style={styles.frame}>
           <View style={[styles.corner, styles.top, styles.left]} />
@@ -63,14 +65,14 @@ const useStyles = createThemedStyles(colors => ({
   frame: { zIndex: 1, width: '80%', justifyContent: 'center' },
   corner: {
     position: 'absolute',
-    width: cornerLength,
-    height: cornerLength,
+    width: CORNER_LENGTH,
+    height: CORNER_LENGTH,
     borderColor: colors.onPrimary,
   },
-  top: { top: -cornerWidth, borderTopWidth: cornerWidth },
-  bottom: { bottom: -cornerWidth, borderBottomWidth: cornerWidth },
-  left: { left: -cornerWidth, borderLeftWidth: cornerWidth },
-  right: { right: -cornerWidth, borderRightWidth: cornerWidth },
+  top: { top: -CORNER_WIDTH, borderTopWidth: CORNER_WIDTH },
+  bottom: { bottom: -CORNER_WIDTH, borderBottomWidth: CORNER_WIDTH },
+  left: { left: -CORNER_WIDTH, borderLeftWidth: CORNER_WIDTH },
+  right: { right: -CORNER_WIDTH, borderRightWidth: CORNER_WIDTH },
   scanLine: {
     height: spacing.xxs,
     marginHorizontal: spacing.md,

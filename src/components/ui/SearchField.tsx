@@ -13,7 +13,7 @@ import {
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-const maxQueryLength = 100;
+const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
   /** The placeholder and the name for screen readers. */
@@ -38,7 +38,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         keyboardAppearance={isDark ? 'dark' : 'light'}
         value={value}
         onChangeText={onChangeText}
-        maxLength={maxQueryLength}
+        maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

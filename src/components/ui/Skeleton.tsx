@@ -10,7 +10,7 @@ import Animated, {
 
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 
-const pulseDuration = 800;
+const PULSE_DURATION = 800;
 
 /** Pulses the SkeletonBlocks inside it and announces that content is loading. */
 export function Skeleton({
@@ -24,7 +24,7 @@ export function Skeleton({
   const opacity = useSharedValue(1);
   useEffect(() => {
     opacity.set(
-      withRepeat(withTiming(0.5, { duration: pulseDuration }), -1, true),
+      withRepeat(withTiming(0.5, { duration: PULSE_DURATION }), -1, true),
     );
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

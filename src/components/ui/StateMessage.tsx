@@ -5,8 +5,8 @@ import { createThemedStyles, radius, spacing, useIsCompact } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { MessageText } from './MessageText';
 
-const circleSize = 120;
-const compactCircleSize = 80;
+const CIRCLE_SIZE = 120;
+const COMPACT_CIRCLE_SIZE = 80;
 
 export interface StateMessageProps {
   title: string;
@@ -28,7 +28,7 @@ export function StateMessage({
 }: StateMessageProps) {
   const styles = useStyles();
   const isCompact = useIsCompact();
-  const size = isCompact ? compactCircleSize : circleSize;
+  const size = isCompact ? COMPACT_CIRCLE_SIZE : CIRCLE_SIZE;
   return (
     <View
       aria-live="polite"

@@ -59,7 +59,7 @@ export const scannerScenes: Scene[] = [
   {
     name: 'scanner-permission',
     permissions: [],
-    prepare() {
+    prepare: () => {
       // The system's prompt stays open.
       navigator.permissions.query = async () =>
         ({ state: 'prompt' }) as PermissionStatus;
