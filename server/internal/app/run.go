@@ -11,6 +11,7 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
+	"rimwise/server/internal/httpapi"
 	"rimwise/server/internal/jobs"
 )
 
@@ -69,6 +70,7 @@ func Run(ctx context.Context, options Options, listeners Listeners) (err error) 
 func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	server := &http.Server{
 		Handler:           handler,
+		ConnContext:       httpapi.ContextWithConnection,
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       readTimeout,
 		WriteTimeout:      writeTimeout,

@@ -52,7 +52,7 @@ func (s *Server) GetCatalog(w http.ResponseWriter, r *http.Request, params api.G
 	if acceptsGzip(r) {
 		header.Set("Content-Encoding", "gzip")
 		header.Set("Content-Length", strconv.Itoa(payload.GzipLength))
-		_ = payload.WriteGzip(w)
+		writeCorked(r.Context(), func() { _ = payload.WriteGzip(w) })
 		return
 	}
 	header.Set("Content-Length", strconv.Itoa(payload.JSONLength))
