@@ -1,6 +1,7 @@
-import { Ellipse, G, Rect, Text } from 'react-native-svg';
+import { G, Rect, Text } from 'react-native-svg';
 
 import { artworkColors, fonts } from '../../theme';
+import { GroundShadow } from './GroundShadow';
 
 interface AdhesiveStripShapeProps {
   fill: string;
@@ -20,13 +21,7 @@ export function AdhesiveStripShape({
   const pitch = STRIP_WIDTH / segmentCount;
   return (
     <G>
-      <Ellipse
-        cx={80}
-        cy={94}
-        rx={58}
-        ry={3.5}
-        fill={artworkColors.groundShadow}
-      />
+      <GroundShadow y={94} halfWidth={58} />
       <G transform="rotate(-12 80 52)">
         <Rect
           x={11}

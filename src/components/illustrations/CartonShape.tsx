@@ -1,19 +1,14 @@
-import { Ellipse, G, Path, Rect } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 
 import { artworkColors, useTheme } from '../../theme';
+import { GroundShadow } from './GroundShadow';
 
 /** A labelled carton, for parts that are neither weights nor tools. */
 export function CartonShape() {
   const { colors } = useTheme();
   return (
     <G>
-      <Ellipse
-        cx={80}
-        cy={96}
-        rx={50}
-        ry={3.5}
-        fill={artworkColors.groundShadow}
-      />
+      <GroundShadow y={96} halfWidth={50} />
       <Path d="M38 38 L52 20 H108 L122 38 Z" fill={artworkColors.cartonShade} />
       <Rect
         x={38}

@@ -1,6 +1,7 @@
-import { Circle, Ellipse, G, Path, Rect, Text } from 'react-native-svg';
+import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
 import { artworkColors, fonts } from '../../theme';
+import { GroundShadow } from './GroundShadow';
 
 interface ClipWeightShapeProps {
   fill: string;
@@ -28,13 +29,7 @@ export function ClipWeightShape({
   ].join(' ');
   return (
     <G>
-      <Ellipse
-        cx={80}
-        cy={90}
-        rx={halfWidth - 2}
-        ry={3.5}
-        fill={artworkColors.groundShadow}
-      />
+      <GroundShadow y={90} halfWidth={halfWidth - 2} />
       <G stroke={artworkColors.outline} strokeWidth={1} strokeLinejoin="round">
         <Path d={outline} fill={fill} />
         <Rect

@@ -1,6 +1,7 @@
-import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { artworkColors, useTheme } from '../../theme';
+import { GroundShadow } from './GroundShadow';
 
 /** A wheel-weight hammer beside pliers. */
 export function ToolShape({ fill }: { fill: string }) {
@@ -23,13 +24,7 @@ export function ToolShape({ fill }: { fill: string }) {
   );
   return (
     <G strokeLinejoin="round">
-      <Ellipse
-        cx={80}
-        cy={99}
-        rx={50}
-        ry={3.5}
-        fill={artworkColors.groundShadow}
-      />
+      <GroundShadow y={99} halfWidth={50} />
       <G transform="translate(54 51) rotate(-12)">
         <Rect x={-3} y={-26} width={6} height={34} {...metal} />
         <Rect
