@@ -35,12 +35,12 @@ export class ConsolePage {
   }
 
   /** `path` is relative to /console. */
-  async goto(path: string) {
+  async openPath(path: string) {
     await this.page.goto(`${this.server.url}/console${path}`);
   }
 
   async signIn() {
-    await this.goto('/sign-in');
+    await this.openPath('/sign-in');
     await this.fill({ Email: testLogin.email, Password: testLogin.password });
     await this.navigateBy('Sign in');
     await this.waitForHeading('Overview');
@@ -86,7 +86,7 @@ export class ConsolePage {
   }
 
   async uploadSpreadsheet({ kind, name, text }: Spreadsheet) {
-    await this.goto('/import');
+    await this.openPath('/import');
     await this.getField(kind).check();
     await this.getField('File').setInputFiles({
       name,

@@ -35,7 +35,7 @@ export function setUpConsoleSuite(serverOptions?: { isEmpty: boolean }) {
   async function openConsole(context: TestContext, path: string) {
     const editor = await openSignedOutConsole(context);
     await editor.signIn();
-    await editor.goto(path);
+    await editor.openPath(path);
     return editor;
   }
 

@@ -21,7 +21,7 @@ test('an import and a rule edit arrive in the open app', async context => {
       ['AZ-HX05', 'HX clip-on', 'Apex', 'clip', 5, 'g', 25, 'alloy', 'HX'],
     ]),
   );
-  await editor.goto('/fitment?q=2018+accord');
+  await editor.openPath('/fitment?q=2018+accord');
   await editor.navigateBy('2018–2025 Honda Accord, alloy rims');
   await editor.getField('Clip style').selectOption('HX');
   await editor.navigateBy('Save changes');

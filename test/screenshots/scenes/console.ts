@@ -31,7 +31,7 @@ async function capturePages(
   pathByState: Record<string, string>,
 ) {
   for (const [stateName, path] of Object.entries(pathByState)) {
-    await editor.goto(path);
+    await editor.openPath(path);
     await editor.page.waitForLoadState('networkidle');
     await capture(stateName);
   }
@@ -41,13 +41,13 @@ async function captureLists(editor: ConsolePage, capture: Capture) {
   await editor.signIn();
   await capture('overview');
   for (const name of listNames) {
-    await editor.goto(`/${name}`);
+    await editor.openPath(`/${name}`);
     await capture(name);
   }
 }
 
 async function captureSignIn(editor: ConsolePage, capture: Capture) {
-  await editor.goto('/sign-in');
+  await editor.openPath('/sign-in');
   await capture('blank');
   await editor.fill({ Email: testLogin.email, Password: 'incorrect' });
   await editor.navigateBy('Sign in');
@@ -60,7 +60,7 @@ async function captureSignIn(editor: ConsolePage, capture: Capture) {
   await editor.openEmailedLink(testLogin.email);
   await editor.waitForHeading('Choose a new password');
   await capture('new-password');
-  await editor.goto('/invitation');
+  await editor.openPath('/invitation');
   await capture('paste-link');
   await editor.fill({ 'Link from your email': '#expired' });
   await editor.navigateBy('Continue');
@@ -69,12 +69,12 @@ async function captureSignIn(editor: ConsolePage, capture: Capture) {
 
 async function captureFirstImport(editor: ConsolePage, capture: Capture) {
   await editor.signIn();
-  await editor.goto('/import');
+  await editor.openPath('/import');
   await capture('form');
   await editor.uploadSpreadsheet(createPriceList(3000));
   await editor.waitForHeading('Fix the file first');
   await capture('many-problems');
-  await editor.goto('/manufacturer');
+  await editor.openPath('/manufacturer');
   await editor.fill({
     'Company name': 'Northfield Weights',
     'First product line': 'Apex',
@@ -137,11 +137,11 @@ async function captureForms(editor: ConsolePage, capture: Capture) {
     password: '/password',
   });
   for (const name of ['products', 'fitment', 'articles']) {
-    await editor.goto(`/${name}/new`);
+    await editor.openPath(`/${name}/new`);
     await editor.navigateBy(/^Add (product|fitment rule|article)$/);
     await capture(`${name}-errors`);
   }
-  await editor.goto(accordRulePath);
+  await editor.openPath(accordRulePath);
   await editor.fill({ 'Specific products': 'FN zinc' });
   await editor.waitForText('Keep typing');
   await capture('rule-picker');
@@ -153,7 +153,7 @@ async function captureForms(editor: ConsolePage, capture: Capture) {
 
 async function captureConflict(editor: ConsolePage, capture: Capture) {
   await editor.signIn();
-  await editor.goto(accordRulePath);
+  await editor.openPath(accordRulePath);
   const otherTab = await editor.page.context().newPage();
   await otherTab.goto(editor.page.url());
   await otherTab.getByLabel('Last year').fill('2024');
@@ -183,7 +183,7 @@ async function captureOtherPages(editor: ConsolePage, capture: Capture) {
 
 async function captureEditors(editor: ConsolePage, capture: Capture) {
   await editor.signIn();
-  await editor.goto('/editors');
+  await editor.openPath('/editors');
   for (const email of ['former@example.com', 'colleague@example.com']) {
     await editor.fill({ 'Invite an editor by email': email });
     await editor.navigateBy('Send invitation');
